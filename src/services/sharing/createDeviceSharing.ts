@@ -1,0 +1,10 @@
+import { shareAsync } from 'expo-sharing';
+
+import { createDeviceFiles } from '../files/createDeviceFiles';
+import type { Sharing } from './sharing';
+
+export function createDeviceSharing(): Sharing {
+  const files = createDeviceFiles();
+  // iOS derives the type from the file name's extension and ignores `mimeType`.
+  return { shareFile: (location, mimeType) => shareAsync(files.getUri(location), { mimeType }) };
+}
