@@ -1,0 +1,36 @@
+import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../localDate';
+
+// A streak is a maximal range of consecutive days. Lists of streaks are ordered oldest first.
+
+export function countStreakDays(streak: DateRange | null): number {
+  return streak ? countDaysBetween(streak.startDate, streak.endDate) + 1 : 0;
+}
+
+/**
+ * An empty `today` does not end a streak. Neither does westward travel, after which the latest
+ * entry can have tomorrow's date.
+ */
+export function findCurrentStreak(
+  streaks: readonly DateRange[],
+  today: LocalDate,
+): DateRange | null {
+  const yesterday = addDays(today, -1);
+  const tomorrow = addDays(today, 1);
+  const candidates = streaks.filter(
+    (streak) => streak.endDate >= yesterday && streak.startDate <= tomorrow,
+  );
+  return candidates[0] ?? null;
+}
+
+export function getBestStreakLength(streaks: readonly DateRange[]): number {
+  return streaks.reduce((best, streak) => Math.max(best, countStreakDays(streak)), 0);
+}
+
+/** Returns the first date on which a streak was `dayCount` days long. */
+export function findStreakMilestoneDate(
+  streaks: readonly DateRange[],
+  dayCount: number,
+): LocalDate | null {
+  const streak = streaks.find((candidate) => countStreakDays(candidate) >= dayCount);
+  return streak ? addDays(streak.startDate, dayCount - 1) : null;
+}
