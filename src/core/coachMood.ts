@@ -1,0 +1,1 @@
+export type CoachMood = 'calm' | 'caring' | 'celebrating' | 'resting' | 'thirsty';

@@ -1,0 +1,30 @@
+import type { ParseKeys } from 'i18next';
+import type { ReactElement } from 'react';
+import { Trans } from 'react-i18next';
+import { Text as NativeText } from 'react-native';
+
+import { Text, type TextProps } from './Text';
+import { useTheme } from './theme';
+
+interface RichTextProps extends Omit<TextProps, 'children'> {
+  i18nKey: ParseKeys;
+  /** Escaped before the tags are parsed. `count` selects the plural form. */
+  values?: Record<string, string | number>;
+}
+
+/** Renders a translation whose `<b>` spans are bold. */
+export function RichText({ i18nKey, values, ...textProps }: RichTextProps): ReactElement {
+  const { typeface } = useTheme();
+  return (
+    <Text {...textProps}>
+      <Trans
+        i18nKey={i18nKey}
+        values={values}
+        count={typeof values?.count === 'number' ? values.count : undefined}
+        components={{ b: <NativeText style={typeface.weights.bold} /> }}
+        tOptions={{ interpolation: { escapeValue: true } }}
+        shouldUnescape
+      />
+    </Text>
+  );
+}

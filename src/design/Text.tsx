@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { Colors, Tone } from './colors';
+import { useTheme } from './theme';
+import { textVariants, type FontWeight, type TextVariant } from './tokens';
+
+export type TextColor = Exclude<keyof Colors, 'tints' | 'onTints'>;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: TextColor;
+  /** The tone whose tint is behind the text. Replaces `color`. */
+  onTint?: Tone;
+  isCentered?: boolean;
+}
+
+/** Large type grows less than body text, as in the systems' own type scales. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { figure: 1.3, title: 1.6, micro: 1.3 };
+
+export function Text({ variant = 'body', weight, color = 'text', onTint, isCentered, style, ...props }: TextProps): ReactElement {
+  const { colors, typeface } = useTheme();
+  const token = textVariants[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        typeface.weights[weight ?? token.weight],
+        {
+          fontSize: token.fontSize,
+          lineHeight: Math.round(token.lineHeight * typeface.lineHeightScale),
+          color: onTint ? colors.onTints[onTint] : colors[color],
+          // React Native swaps `left` in a right-to-left layout; the default follows the phone instead.
+          textAlign: isCentered ? 'center' : 'left',
+          flexShrink: 1,
+        },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+export interface Language {
+  code: string;
+  /** The language's name in itself. */
+  name: string;
+  /** True when Manrope lacks the language's script. */
+  usesSystemFont?: boolean;
+  /** Evaluates the catalog on first use, so that only the active one is in memory. */
+  loadCatalog: () => object;
+}
+
+/** The value of the language setting that follows the phone. */
+export const SYSTEM_LANGUAGE = 'system';
+
+export const LANGUAGES: readonly Language[] = [
+  { code: 'en', name: 'English', loadCatalog: () => require('./locales/en').default },
+];
