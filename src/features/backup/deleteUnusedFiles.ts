@@ -1,0 +1,20 @@
+import { listPhotoFilePaths } from '@/db/repositories/backupRepository';
+import {
+  getChildLocation,
+  PHOTO_DIRECTORY,
+  TEMPORARY_DIRECTORY,
+} from '@/services/files/fileLocations';
+
+import type { StorageServices } from './writeBackup';
+
+/** Deletes earlier exports, picked files, and the photo files that no record names. */
+export async function deleteUnusedFiles({ database, files }: StorageServices): Promise<void> {
+  // Listed before the records are read, so that a photo saved in between is not deleted.
+  const fileNames = await files.listFileNames(PHOTO_DIRECTORY);
+  const usedPaths = new Set(await listPhotoFilePaths(database));
+  for (const fileName of fileNames) {
+    const location = getChildLocation(PHOTO_DIRECTORY, fileName);
+    if (!usedPaths.has(location.path)) await files.deleteFile(location);
+  }
+  await files.deleteDirectory(TEMPORARY_DIRECTORY);
+}

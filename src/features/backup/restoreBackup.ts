@@ -1,0 +1,70 @@
+import { readBackupArchive, type BackupArchive } from '@/core/backup/readBackupArchive';
+import { matchesZipEntry, readZipEntry, type ZipEntry } from '@/core/backup/zipReader';
+import type { Photo } from '@/core/entities';
+import { replaceAllRecords } from '@/db/repositories/backupRepository';
+import {
+  getChildLocation,
+  getPhotoLocation,
+  PHOTO_DIRECTORY,
+} from '@/services/files/fileLocations';
+import type { FileLocation, Files } from '@/services/files/files';
+
+import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { createProgressTracker, type ProgressListener } from './progressTracker';
+import type { StorageServices } from './writeBackup';
+
+export interface RestoreServices extends StorageServices {
+  createId(): string;
+}
+
+/** Validates the backup at `location` and changes nothing. Throws `BackupError`. */
+export async function openBackup(files: Files, location: FileLocation): Promise<BackupArchive> {
+  const byteCount = await files.getSize(location);
+  if (byteCount === null) throw new Error(`backup file "${location.path}" does not exist`);
+  return readBackupArchive({
+    byteCount,
+    readRange: (offset, length) => files.readRange(location, offset, length),
+  });
+}
+
+/** Writes one photo without overwriting any file, and returns its path. */
+async function stagePhoto(
+  { files, createId }: RestoreServices,
+  archive: BackupArchive,
+  entry: ZipEntry,
+): Promise<string> {
+  let location = getPhotoLocation(entry.name);
+  if ((await files.getSize(location)) !== null) {
+    if (matchesZipEntry(await files.readBytes(location), entry)) return location.path;
+    location = getChildLocation(PHOTO_DIRECTORY, `${createId()}.jpg`);
+  }
+  await files.writeBytes(location, await readZipEntry(archive.source, entry));
+  return location.path;
+}
+
+/**
+ * Replaces all data with that of `archive`. The transaction is the only step that changes what the
+ * user sees: staged photos are unused files before it, and the old photos are unused files after it.
+ * If the process ends at any step, the next launch deletes whichever set is unused.
+ */
+export async function restoreBackup(
+  services: RestoreServices,
+  archive: BackupArchive,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const transactionStepCount = 1;
+  const stepCount = archive.photoEntries.length + transactionStepCount;
+  const addProgress = createProgressTracker(stepCount, onProgress);
+  try {
+    const photos: Photo[] = [];
+    for (const { photo, entry } of archive.photoEntries) {
+      photos.push({ ...photo, filePath: await stagePhoto(services, archive, entry) });
+      await addProgress(1);
+    }
+    await replaceAllRecords(services.database, { ...archive.backup, photos });
+    await addProgress(transactionStepCount);
+  } finally {
+    // A failed cleanup must not change the restore's result. The next launch repeats it.
+    await deleteUnusedFiles(services).catch((error: unknown) => console.warn(error));
+  }
+}
