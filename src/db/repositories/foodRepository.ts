@@ -1,4 +1,4 @@
-import { count, desc, eq, gt, inArray, max, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
 
 import { foodSchema, type Food } from '@/core/entities';
 
@@ -7,7 +7,7 @@ import { foods, meals } from '../schema';
 
 const MOST_USED_FIRST = [desc(foods.useCount), desc(foods.lastUsedAt)];
 
-async function findFood(database: Database, condition: SQL): Promise<Food | null> {
+async function findFood(database: Database, condition: SQL | undefined): Promise<Food | null> {
   const [food] = await database.select().from(foods).where(condition).limit(1);
   return food ?? null;
 }
@@ -23,6 +23,12 @@ export function findFoodByBarcode(database: Database, barcode: string): Promise<
 
 export function findFoodByCatalogId(database: Database, catalogId: string): Promise<Food | null> {
   return findFood(database, eq(foods.catalogId, catalogId));
+}
+
+/** Finds a manually entered food, which has no barcode and no `catalogId`. Ignores ASCII case. */
+export function findManualFoodByName(database: Database, name: string): Promise<Food | null> {
+  const hasName = sql`${foods.name} = ${name} collate nocase`;
+  return findFood(database, and(hasName, isNull(foods.barcode), isNull(foods.catalogId)));
 }
 
 /** Most used first. */

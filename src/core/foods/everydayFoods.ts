@@ -1,0 +1,29 @@
+import type { ServingNutrition } from '../meals/nutrition';
+import { roundToDecimals } from '../numbers';
+import { EVERYDAY_FOOD_TABLE, type Portion } from './everydayFoodTable';
+
+export type EverydayFoodKey = keyof typeof EVERYDAY_FOOD_TABLE;
+
+/** A bundled food. One serving is one `portion`, which weighs `portionG`. */
+export interface EverydayFood extends ServingNutrition {
+  key: EverydayFoodKey;
+  catalogId: string;
+  portion: Portion;
+  portionG: number;
+}
+
+function buildEverydayFood(key: EverydayFoodKey): EverydayFood {
+  const [foodCode, kcalPer100G, proteinGPer100G, portion, portionG] = EVERYDAY_FOOD_TABLE[key];
+  return {
+    key,
+    catalogId: `usda:${foodCode}`,
+    portion,
+    portionG,
+    kcalPerServing: roundToDecimals((kcalPer100G * portionG) / 100, 0),
+    proteinGPerServing: roundToDecimals((proteinGPer100G * portionG) / 100, 1),
+  };
+}
+
+export function listEverydayFoods(): EverydayFood[] {
+  return (Object.keys(EVERYDAY_FOOD_TABLE) as EverydayFoodKey[]).map(buildEverydayFood);
+}
