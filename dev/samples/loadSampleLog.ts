@@ -1,0 +1,47 @@
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Database } from '@/db/database';
+import * as schema from '@/db/schema';
+
+import { generateSampleLog } from './generateSampleLog';
+import { DAILY_PILL, NEW_USER, TWELVE_WEEKS, TWENTY_YEARS, TWO_YEARS } from './personas';
+
+const PERSONAS = {
+  empty: null,
+  new_user: NEW_USER,
+  twelve_weeks: TWELVE_WEEKS,
+  daily_pill: DAILY_PILL,
+  two_years: TWO_YEARS,
+  twenty_years: TWENTY_YEARS,
+};
+const ROWS_PER_INSERT = 500;
+
+export type SampleLogName = keyof typeof PERSONAS;
+export const SAMPLE_LOG_NAMES = Object.keys(PERSONAS) as SampleLogName[];
+
+async function insertRows<Table extends SQLiteTable>(
+  transaction: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await transaction.insert(table).values(rows.slice(start, start + ROWS_PER_INSERT));
+  }
+}
+
+/** Replaces every row of `database` with the sample log, whose last day is that of `now`. */
+export function loadSampleLog(database: Database, name: SampleLogName, now: Date): Promise<void> {
+  return database.transaction(async (transaction) => {
+    // These two hold the foreign keys, so they are emptied before the tables that they refer to.
+    await transaction.delete(schema.doses);
+    await transaction.delete(schema.meals);
+    for (const table of Object.values(schema)) await transaction.delete(table);
+
+    const persona = PERSONAS[name];
+    if (!persona) return;
+    const log = generateSampleLog(persona, now);
+    for (const tableName of Object.keys(log) as (keyof typeof log)[]) {
+      await insertRows(transaction, schema[tableName], log[tableName]);
+    }
+  });
+}

@@ -1,0 +1,35 @@
+import { weightEntrySchema, type WeightEntry } from '../entities';
+import { toLocalDate, type LocalDate } from '../localDate';
+
+const MS_PER_SECOND = 1000;
+
+/** A weigh-in that another app or a scale wrote to the health store. */
+export interface HealthRecord {
+  externalId: string;
+  measuredAt: Date;
+  weightKg: number;
+  /** The offset from UTC where it was measured, or null if the store does not have it. */
+  utcOffsetSeconds: number | null;
+}
+
+/** A weigh-in of this app, as it is written to the health store. */
+export type HealthWeight = Pick<WeightEntry, 'id' | 'date' | 'weightKg'>;
+
+function getMeasurementDate({ measuredAt, utcOffsetSeconds }: HealthRecord): LocalDate {
+  if (utcOffsetSeconds === null) return toLocalDate(measuredAt);
+  const localTime = new Date(measuredAt.getTime() + utcOffsetSeconds * MS_PER_SECOND);
+  return localTime.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** Returns null for a record that the log does not accept, such as a weight under 30 kg. */
+export function toWeightEntry(record: HealthRecord, id: string): WeightEntry | null {
+  const result = weightEntrySchema.safeParse({
+    id,
+    date: record.measuredAt.toISOString(),
+    localDate: getMeasurementDate(record),
+    weightKg: record.weightKg,
+    source: 'health',
+    externalId: record.externalId,
+  });
+  return result.data ?? null;
+}
