@@ -74,7 +74,7 @@ function Figures({ day, colors, isRtl, size }: CardProps): ReactElement {
           height: Math.ceil(fontSize * 1.4),
           color,
           fontSize,
-          fontWeight: '700',
+          fontFamily: 'Manrope_700Bold',
           adjustsFontSizeToFit: true,
           textAlign: isRtl ? 'right' : 'left',
         }}
