@@ -1,5 +1,5 @@
 import type { DocumentPicker } from '@/services/documentPicker/documentPicker';
-import { getTemporaryLocation } from '@/services/files/fileLocations';
+import { PICKED_LOCATION } from '@/services/files/fileLocations';
 import type { Files } from '@/services/files/files';
 
 import { createModeControl, type ModeControl } from './modeControl';
@@ -31,9 +31,8 @@ export function createFakeDocumentPicker(
       }
       const file = queuedFiles.shift() ?? (await chooseFile());
       if (!file) return { status: 'cancelled' };
-      const location = getTemporaryLocation('picked');
-      await files.writeBytes(location, file.bytes);
-      return { status: 'picked', document: { name: file.name, location } };
+      await files.writeBytes(PICKED_LOCATION, file.bytes);
+      return { status: 'picked', document: { name: file.name, location: PICKED_LOCATION } };
     },
   };
 }

@@ -15,13 +15,6 @@ function toKey({ root, path }: FileLocation): string {
   return `${root}/${path}`;
 }
 
-/** Decodes a base64 `data:` URI, which is how the fake pickers and printers return a file. */
-function decodeDataUri(uri: string): Uint8Array {
-  const base64 = /^data:[^,]*;base64,(.*)$/s.exec(uri)?.[1];
-  if (base64 === undefined) throw new Error(`sourceUri "${uri}" is not a base64 data URI`);
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-}
-
 /** Keeps files in memory. In the mode `full`, every write fails. */
 export function createFakeFiles(options: FakeFilesOptions = {}): FakeFiles {
   const { store = new Map<string, Uint8Array>(), createUri } = options;
@@ -65,8 +58,6 @@ export function createFakeFiles(options: FakeFilesOptions = {}): FakeFiles {
       joinedBytes.set(bytes, previousBytes.length);
       setContent(location, joinedBytes);
     },
-    moveFromUri: async (sourceUri, destination) =>
-      setContent(destination, decodeDataUri(sourceUri)),
     deleteFile: async (location) => void store.delete(toKey(location)),
     deleteDirectory: async (directory) =>
       listDescendantPaths(directory).forEach((path) => store.delete(`${toKey(directory)}/${path}`)),

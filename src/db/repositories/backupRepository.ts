@@ -31,7 +31,13 @@ export function getBackupData(database: Database): Promise<BackupData> {
   return database.transaction(async (transaction) => {
     const entries: [string, unknown[]][] = [];
     for (const name of COLLECTION_NAMES) {
-      entries.push([name, await transaction.select().from(tables[name]).orderBy(sql`rowid`)]);
+      entries.push([
+        name,
+        await transaction
+          .select()
+          .from(tables[name])
+          .orderBy(sql`rowid`),
+      ]);
     }
     const { freeScansUsed, firstInsightId } = await getEntitlement(transaction);
     return {

@@ -7,8 +7,8 @@ import {
 
 import type { StorageServices } from './writeBackup';
 
-/** Deletes earlier exports, picked files, and the photo files that no record names. */
-export async function deleteUnusedFiles({ database, files }: StorageServices): Promise<void> {
+/** Deletes the photo files that no record names. */
+export async function deleteUnusedPhotos({ database, files }: StorageServices): Promise<void> {
   // Listed before the records are read, so that a photo saved in between is not deleted.
   const fileNames = await files.listFileNames(PHOTO_DIRECTORY);
   const usedPaths = new Set(await listPhotoFilePaths(database));
@@ -16,5 +16,10 @@ export async function deleteUnusedFiles({ database, files }: StorageServices): P
     const location = getChildLocation(PHOTO_DIRECTORY, fileName);
     if (!usedPaths.has(location.path)) await files.deleteFile(location);
   }
-  await files.deleteDirectory(TEMPORARY_DIRECTORY);
+}
+
+/** Deletes unused photo files, earlier exports and picked files. */
+export async function deleteUnusedFiles(services: StorageServices): Promise<void> {
+  await services.files.deleteDirectory(TEMPORARY_DIRECTORY);
+  await deleteUnusedPhotos(services);
 }

@@ -9,7 +9,7 @@ import {
 } from '@/services/files/fileLocations';
 import type { FileLocation, Files } from '@/services/files/files';
 
-import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { deleteUnusedPhotos } from './deleteUnusedFiles';
 import { createProgressTracker, type ProgressListener } from './progressTracker';
 import type { StorageServices } from './writeBackup';
 
@@ -65,6 +65,6 @@ export async function restoreBackup(
     await addProgress(transactionStepCount);
   } finally {
     // A failed cleanup must not change the restore's result. The next launch repeats it.
-    await deleteUnusedFiles(services).catch((error: unknown) => console.warn(error));
+    await deleteUnusedPhotos(services).catch((error: unknown) => console.warn(error));
   }
 }

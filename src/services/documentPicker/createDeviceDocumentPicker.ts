@@ -1,13 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 
-import { createDeviceFiles } from '../files/createDeviceFiles';
-import { getTemporaryLocation } from '../files/fileLocations';
+import { toFileWithParent } from '../files/createDeviceFiles';
+import { PICKED_LOCATION } from '../files/fileLocations';
 import type { DocumentPicker } from './documentPicker';
 
-const PICKED_LOCATION = getTemporaryLocation('picked');
-
 export function createDeviceDocumentPicker(): DocumentPicker {
-  const files = createDeviceFiles();
   return {
     async pickDocument() {
       try {
@@ -15,7 +13,7 @@ export function createDeviceDocumentPicker(): DocumentPicker {
         const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
         if (result.canceled) return { status: 'cancelled' };
         const [{ name, uri }] = result.assets;
-        await files.moveFromUri(uri, PICKED_LOCATION);
+        await new File(uri).move(toFileWithParent(PICKED_LOCATION), { overwrite: true });
         return { status: 'picked', document: { name, location: PICKED_LOCATION } };
       } catch (cause) {
         return { status: 'unreadable', cause };

@@ -10,7 +10,8 @@ function toDirectory({ root, path }: FileLocation): Directory {
   return new Directory(Paths[root], path);
 }
 
-function toFileWithParent(location: FileLocation): File {
+/** Creates the missing parent directories. */
+export function toFileWithParent(location: FileLocation): File {
   const file = toFile(location);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
@@ -47,9 +48,6 @@ export function createDeviceFiles(): Files {
 
     appendBytes: async (location, bytes) =>
       toFileWithParent(location).write(bytes, { append: true }),
-
-    moveFromUri: async (sourceUri, destination) =>
-      new File(sourceUri).move(toFileWithParent(destination), { overwrite: true }),
 
     async deleteFile(location) {
       const file = toFile(location);

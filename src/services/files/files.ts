@@ -18,8 +18,6 @@ export interface Files {
   /** Replaces an existing file. */
   writeBytes(location: FileLocation, bytes: Uint8Array): Promise<void>;
   appendBytes(location: FileLocation, bytes: Uint8Array): Promise<void>;
-  /** Takes over a file that a picker, a printer or a capture created. Replaces an existing file. */
-  moveFromUri(sourceUri: string, destination: FileLocation): Promise<void>;
   /** Does nothing when the file does not exist. */
   deleteFile(location: FileLocation): Promise<void>;
   /** Recursive. Does nothing when the directory does not exist. */

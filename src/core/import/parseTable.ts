@@ -1,0 +1,127 @@
+import Papa from 'papaparse';
+
+import { parseNumber } from '../parseNumber';
+import { findHeader, type TableHeader } from './findHeader';
+import {
+  MAX_IMPORT_ENTRY_COUNT,
+  type ImportRefusal,
+  type ParseImportResult,
+  type SourceDose,
+  type SourceEntry,
+  type SourceWeight,
+} from './importFile';
+import { isDateHeader, matchColumns, type ColumnName } from './matchColumns';
+import { toInjectionSite } from './shotsyValues';
+import { splitWords } from './splitWords';
+import { findUnits } from './weightText';
+
+interface Row {
+  rowNumber: number;
+  getCell(column: ColumnName): string;
+}
+
+const NULL_PATTERN = /^(?:[-–—]*|#?n\/?a|null|nan|none)$/i;
+const TRUE_PATTERN = /^(?:true|yes|y|1|wahr|vrai|verdadero|waar)$/i;
+/** Captures the name and the dose of `Tirzepatide 5.0 mg`. */
+const SHOT_PATTERN = /^(.{1,200}?) ?([\d.,]{1,12}) ?mg$/i;
+const SHOT_SEPARATOR = '|';
+
+/** Removes spaces, and the quotes and apostrophe that force a spreadsheet cell to be text. */
+function cleanCell(cell = ''): string {
+  const text = cell.trim().replace(/^=?"(.*)"$|^'(.*?)'?$/, '$1$2');
+  return NULL_PATTERN.test(text) ? '' : text;
+}
+
+/** Joins the cells, unless the date has its own time. */
+function joinDateAndTime(dateText: string, timeText: string): string {
+  return /\d:\d/.test(dateText) ? dateText : `${dateText} ${timeText}`.trim();
+}
+
+function readWeights({ rowNumber, getCell }: Row, header: TableHeader): SourceWeight[] {
+  if (!getCell('weight')) return [];
+  // On a day with a shot, the time is that of the shot.
+  const timeText = getCell('shot') ? '' : getCell('time');
+  return [
+    {
+      kind: 'weight',
+      rowNumber,
+      dateText: joinDateAndTime(getCell('date'), timeText),
+      valueText: getCell('weight'),
+      units: (getCell('unit') && findUnits(splitWords(getCell('unit')))) || header.units,
+      skipReason: TRUE_PATTERN.test(getCell('deleted')) ? 'deleted' : undefined,
+    },
+  ];
+}
+
+/** Shotsy joins the shots of one day with ` | ` in each of their columns. */
+function readDoses({ rowNumber, getCell }: Row): SourceDose[] {
+  const shotCount = getCell('shot') ? getCell('shot').split(SHOT_SEPARATOR).length : 0;
+  return Array.from({ length: shotCount }, (_, index) => {
+    const getPart = (column: ColumnName): string =>
+      shotCount === 1 ? getCell(column) : cleanCell(getCell(column).split(SHOT_SEPARATOR)[index]);
+    const [, medicationName = '', doseText = ''] = SHOT_PATTERN.exec(getPart('shot')) ?? [];
+    const isTaken = !getPart('taken') || TRUE_PATTERN.test(getPart('taken'));
+    return {
+      kind: 'dose',
+      rowNumber,
+      dateText: joinDateAndTime(getCell('date'), getPart('time')),
+      valueText: getPart('shot'),
+      medicationName: medicationName.trim(),
+      form: 'injection',
+      doseMg: parseNumber(doseText),
+      site: toInjectionSite(getPart('site')),
+      notes: getPart('shotNotes'),
+      skipReason: isTaken ? undefined : 'not_taken',
+    };
+  });
+}
+
+function readRow(cells: string[], rowNumber: number, header: TableHeader): SourceEntry[] {
+  const row: Row = { rowNumber, getCell: (column) => cleanCell(cells[header.indexes[column]]) };
+  const entries = [...readWeights(row, header), ...readDoses(row)];
+  // An unquoted decimal comma splits `100,4` into two cells, which would read as 100.
+  const hasExtraCells = cells.slice(header.cellCount).some((cell) => cell.trim() !== '');
+  return hasExtraCells
+    ? entries.map((entry) => ({ ...entry, skipReason: 'extra_cells' }))
+    : entries;
+}
+
+/** Reads the weigh-ins and shots of a delimited table. */
+export function parseTable(rawText: string): ParseImportResult {
+  const text = rawText.replace(/\r+\n?/g, '\n');
+  const firstHeader = findHeader(text);
+  if (!firstHeader) return { status: 'columns_not_found' };
+
+  const entries: SourceEntry[] = [];
+  let header: TableHeader | null = null;
+  let refusal: ImportRefusal | undefined;
+  let rowIndex = -1;
+  Papa.parse<string[]>(text, {
+    delimiter: firstHeader.delimiter,
+    newline: '\n',
+    step({ data: cells, errors }, parser) {
+      const rowNumber = ++rowIndex + 1;
+      const dateCell = cells[firstHeader.indexes.date] ?? '';
+      if (errors.length > 0) {
+        // A stray quote merges the rows after it into one cell.
+        refusal = { status: 'invalid_quotes', rowNumber };
+      } else if (rowIndex === firstHeader.rowIndex) {
+        header = firstHeader;
+      } else if (
+        rowIndex > firstHeader.rowIndex &&
+        !/\d/.test(dateCell) &&
+        isDateHeader(dateCell)
+      ) {
+        // Another header starts a section with its own columns, which may hold no weights.
+        const columns = matchColumns(cells);
+        const units = columns?.units ?? firstHeader.units;
+        header = columns && { ...firstHeader, ...columns, units, cellCount: cells.length };
+      } else if (header) {
+        entries.push(...readRow(cells, rowNumber, header));
+      }
+      if (entries.length > MAX_IMPORT_ENTRY_COUNT) refusal = { status: 'too_large' };
+      if (refusal) parser.abort();
+    },
+  });
+  return refusal ?? { status: 'parsed', entries };
+}
