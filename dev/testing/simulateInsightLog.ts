@@ -1,11 +1,11 @@
-import fc from 'fast-check';
-
 import { SYMPTOM_TYPES, type SymptomType } from '@/core/entities';
 import { getAnalysisRange, type InsightLog } from '@/core/insights/logDays';
 import { listDates } from '@/core/localDate';
 
+import { createRandom, type Random } from '../samples/random';
 import { TEST_TODAY } from './builders';
 
+const SEED = 1;
 const PROTEIN_TARGET_G = 85;
 const BASE_SYMPTOM_PROBABILITY = 0.12;
 /** The probability that a day repeats the water level, protein level or symptom of the day before. */
@@ -30,18 +30,16 @@ export interface Scenario {
   };
 }
 
-type DrawEvent = (probability: number) => boolean;
-
 function simulateDay(
   scenario: Scenario,
   cycleDayIndex: number,
   previousDay: SimulatedDay | undefined,
-  drawEvent: DrawEvent,
+  random: Random,
 ): SimulatedDay {
   const drawWithCarryover = (previousValue: boolean | undefined, probability: number): boolean =>
-    previousValue !== undefined && drawEvent(CARRYOVER_PROBABILITY)
+    previousValue !== undefined && random.getBoolean(CARRYOVER_PROBABILITY)
       ? previousValue
-      : drawEvent(probability);
+      : random.getBoolean(probability);
   const lowIntakeProbability = scenario.getLowIntakeProbability?.(cycleDayIndex) ?? 0.35;
   const { effect } = scenario;
   return {
@@ -50,20 +48,20 @@ function simulateDay(
     isProteinLow: drawWithCarryover(previousDay?.isProteinLow, lowIntakeProbability),
     symptomTypes: SYMPTOM_TYPES.filter((type) =>
       type === effect?.symptomType
-        ? drawEvent(effect.isTriggered(cycleDayIndex, previousDay) ? 0.7 : 0.1)
+        ? random.getBoolean(effect.isTriggered(cycleDayIndex, previousDay) ? 0.7 : 0.1)
         : drawWithCarryover(previousDay?.symptomTypes.includes(type), BASE_SYMPTOM_PROBABILITY),
     ),
   };
 }
 
-function simulateInsightLog(scenario: Scenario, drawEvent: DrawEvent): InsightLog {
+function simulateInsightLog(scenario: Scenario, random: Random): InsightLog {
   const intervalDays = scenario.intervalDays ?? 7;
   let previousDay: SimulatedDay | undefined;
   const days = listDates(getAnalysisRange(TEST_TODAY)).map((localDate, index) => {
-    previousDay = simulateDay(scenario, index % intervalDays, previousDay, drawEvent);
+    previousDay = simulateDay(scenario, index % intervalDays, previousDay, random);
     return { ...previousDay, localDate };
   });
-  const loggedDays = days.filter(() => drawEvent(LOGGING_PROBABILITY));
+  const loggedDays = days.filter(() => random.getBoolean(LOGGING_PROBABILITY));
   return {
     today: TEST_TODAY,
     proteinTargetG: PROTEIN_TARGET_G,
@@ -87,13 +85,7 @@ function simulateInsightLog(scenario: Scenario, drawEvent: DrawEvent): InsightLo
 }
 
 /** Returns `logCount` 90-day logs whose only true pattern is `scenario.effect`. */
-export function simulateInsightLogs(
-  scenario: Scenario,
-  logCount: number,
-  seed: number,
-): InsightLog[] {
-  const percentiles = fc.infiniteStream(fc.noBias(fc.nat(99)), { noHistory: true });
-  const [stream] = fc.sample(percentiles, { seed, numRuns: 1 });
-  const drawEvent: DrawEvent = (probability) => stream.next().value < probability * 100;
-  return Array.from({ length: logCount }, () => simulateInsightLog(scenario, drawEvent));
+export function simulateInsightLogs(scenario: Scenario, logCount: number): InsightLog[] {
+  const random = createRandom(SEED);
+  return Array.from({ length: logCount }, () => simulateInsightLog(scenario, random));
 }

@@ -1,0 +1,73 @@
+import { openNodeDatabase } from '@dev/node/openNodeDatabase';
+import { loadSampleLog, type SampleLogName } from '@dev/samples/loadSampleLog';
+import { TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
+
+import type { ObservableDatabase } from '@/db/database';
+import { getEntitlement } from '@/db/repositories/entitlementRepository';
+import { replaceInsights } from '@/db/repositories/insightRepository';
+import { symptoms } from '@/db/schema';
+
+import { loadDoseLevels, loadInsights } from '../loadInsights';
+
+const NOW = new Date(TEST_NOW);
+const PROTEIN_TARGET_G = 85;
+
+async function openSampleDatabase(name: SampleLogName): Promise<ObservableDatabase> {
+  const database = await openNodeDatabase();
+  await loadSampleLog(database, name, NOW);
+  return database;
+}
+
+async function storeInsights(database: ObservableDatabase): Promise<void> {
+  await replaceInsights(database, (await loadInsights(database, PROTEIN_TARGET_G, NOW)).insights);
+}
+
+test('the twelve-week log has exactly two patterns, and the stronger one is free', async () => {
+  const database = await openSampleDatabase('twelve_weeks');
+  expect((await loadInsights(database, PROTEIN_TARGET_G, NOW)).insights).toMatchObject([
+    { kind: 'hydration', symptomType: 'fatigue', unlockedFree: true },
+    { kind: 'symptom_dose', symptomType: 'nausea', unlockedFree: false },
+  ]);
+});
+
+test('a daily pill has no dose week and no pattern of the dose cycle', async () => {
+  const database = await openSampleDatabase('daily_pill');
+  const { insights, doseWeek } = await loadInsights(database, PROTEIN_TARGET_G, NOW);
+  expect(insights.map(({ kind }) => kind)).toEqual(['hydration']);
+  expect(doseWeek).toBeNull();
+});
+
+test('storing insights records the free one as firstInsightId', async () => {
+  const database = await openSampleDatabase('twelve_weeks');
+  await storeInsights(database);
+  expect((await getEntitlement(database)).firstInsightId).toBe('hydration:fatigue');
+});
+
+test('storing unchanged insights writes nothing', async () => {
+  const database = await openSampleDatabase('twelve_weeks');
+  await storeInsights(database);
+  const onChange = jest.fn();
+  database.subscribeToChanges(onChange);
+  await storeInsights(database);
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+test('the stored free insight outlives its evidence', async () => {
+  const database = await openSampleDatabase('twelve_weeks');
+  await storeInsights(database);
+  await database.delete(symptoms);
+  expect((await loadInsights(database, PROTEIN_TARGET_G, NOW)).insights).toMatchObject([
+    { kind: 'hydration', isSupported: false },
+  ]);
+});
+
+test('dose levels cover the whole history', async () => {
+  const database = await openSampleDatabase('twelve_weeks');
+  const { levels, latestLevelKey } = await loadDoseLevels(database, TEST_TODAY);
+  expect(levels.map(({ doseMg, dayCount }) => [doseMg, dayCount])).toEqual([
+    [2.5, 28],
+    [5, 28],
+    [7.5, 28],
+  ]);
+  expect(latestLevelKey).toBe(levels[2].key);
+});
