@@ -7,7 +7,7 @@ interface HeaderNames {
 
 // prettier-ignore
 export const HEADER_NAMES_BY_LANGUAGE: Record<string, HeaderNames> = {
-  en: { date: 'date|day|date time|datetime|timestamp|time of measurement', weight: 'weight|body weight|bodyweight|recorded weight|scale weight|body mass|weigh in', time: 'time' },
+  en: { date: 'date|day|date time|datetime|timestamp|time of measurement', weight: 'weight|body weight|bodyweight|recorded weight|scale weight|body mass|weigh', time: 'time' },
   ar: { date: 'التاريخ|تاريخ', weight: 'الوزن|وزن', time: 'الوقت|وقت' },
   bg: { date: 'дата', weight: 'тегло', time: 'час' },
   ca: { date: 'data', weight: 'pes', time: 'hora' },

@@ -26,9 +26,12 @@ const TRUE_PATTERN = /^(?:true|yes|y|1|wahr|vrai|verdadero|waar)$/i;
 const SHOT_PATTERN = /^(.{1,200}?) ?([\d.,]{1,12}) ?mg$/i;
 const SHOT_SEPARATOR = '|';
 
-/** Removes spaces, and the quotes and apostrophe that force a spreadsheet cell to be text. */
+/** Removes padding, and the quotes and apostrophe that force a spreadsheet cell to be text. */
 function cleanCell(cell = ''): string {
-  const text = cell.trim().replace(/^=?"(.*)"$|^'(.*?)'?$/, '$1$2');
+  const text = cell
+    .replace(/[\s\0]+/g, ' ')
+    .trim()
+    .replace(/^=?"(.*)"$|^'(.*?)'?$/, '$1$2');
   return NULL_PATTERN.test(text) ? '' : text;
 }
 
@@ -86,39 +89,43 @@ function readRow(cells: string[], rowNumber: number, header: TableHeader): Sourc
     : entries;
 }
 
+/**
+ * Returns the header that applies after `cells`: undefined if they are data, and null if they start
+ * a section without weights. A row of units, or a second header, has no digit in the date column.
+ */
+function readHeaderRow(cells: string[], previous: TableHeader): TableHeader | null | undefined {
+  const dateCell = cells[previous.indexes.date] ?? '';
+  if (/\d/.test(dateCell)) return undefined;
+  const weightWords = splitWords(cells[previous.indexes.weight] ?? '');
+  const rowUnits = weightWords.length === 1 ? findUnits(weightWords) : null;
+  if (rowUnits) return { ...previous, units: rowUnits };
+  if (!dateCell || !isDateHeader(dateCell)) return undefined;
+  const columns = matchColumns(cells);
+  const units = columns?.units ?? previous.units;
+  return columns && { ...previous, ...columns, units, cellCount: cells.length };
+}
+
 /** Reads the weigh-ins and shots of a delimited table. */
 export function parseTable(rawText: string): ParseImportResult {
-  const text = rawText.replace(/\r+\n?/g, '\n');
+  const text = rawText.replace(/\r\n?/g, '\n');
   const firstHeader = findHeader(text);
   if (!firstHeader) return { status: 'columns_not_found' };
 
   const entries: SourceEntry[] = [];
-  let header: TableHeader | null = null;
+  let header: TableHeader | null = firstHeader;
   let refusal: ImportRefusal | undefined;
-  let rowIndex = -1;
+  let rowNumber = 0;
   Papa.parse<string[]>(text, {
     delimiter: firstHeader.delimiter,
     newline: '\n',
     step({ data: cells, errors }, parser) {
-      const rowNumber = ++rowIndex + 1;
-      const dateCell = cells[firstHeader.indexes.date] ?? '';
-      if (errors.length > 0) {
-        // A stray quote merges the rows after it into one cell.
-        refusal = { status: 'invalid_quotes', rowNumber };
-      } else if (rowIndex === firstHeader.rowIndex) {
-        header = firstHeader;
-      } else if (
-        rowIndex > firstHeader.rowIndex &&
-        !/\d/.test(dateCell) &&
-        isDateHeader(dateCell)
-      ) {
-        // Another header starts a section with its own columns, which may hold no weights.
-        const columns = matchColumns(cells);
-        const units = columns?.units ?? firstHeader.units;
-        header = columns && { ...firstHeader, ...columns, units, cellCount: cells.length };
-      } else if (header) {
-        entries.push(...readRow(cells, rowNumber, header));
-      }
+      if (++rowNumber <= firstHeader.rowIndex + 1) return;
+      const nextHeader = readHeaderRow(cells, header ?? firstHeader);
+      if (nextHeader !== undefined) header = nextHeader;
+      else if (header) entries.push(...readRow(cells, rowNumber, header));
+
+      // A stray quote merges the rows after it into one cell.
+      if (errors.length > 0) refusal = { status: 'invalid_quotes', rowNumber };
       if (entries.length > MAX_IMPORT_ENTRY_COUNT) refusal = { status: 'too_large' };
       if (refusal) parser.abort();
     },

@@ -3,10 +3,16 @@ import { MAX_NOTES_LENGTH } from '../limits';
 import { toLocalDate, type Timestamp } from '../localDate';
 import { isDoseAccepted } from '../medication/catalog';
 import { convertUnitsToKg } from '../units';
-import { getMedicationKey, type ImportAnalysis } from './analyzeImport';
+import { getMedicationKey, type DatedEntry, type ImportAnalysis } from './analyzeImport';
 import type { DateOrder } from './dateText';
 import type { SkipReason, SourceDose, SourceSymptom, SourceWeight } from './importFile';
-import type { ImportPlan, PlannedDose, PlannedSymptom, PlannedWeight } from './importPlan';
+import type {
+  ImportPlan,
+  PlannedDose,
+  PlannedSymptom,
+  PlannedWeight,
+  SkippedRow,
+} from './importPlan';
 import type { MedicationOption } from './medicationOptions';
 import { resolveDate } from './resolveDate';
 import { parseWeightText } from './weightText';
@@ -73,6 +79,12 @@ function appendEntry<Entry extends object>(
   return null;
 }
 
+function toSkippedRow({ entry, date }: DatedEntry, reason: SkipReason): SkippedRow {
+  const dateText = date?.kind === 'unix' ? toLocalDate(new Date(date.epochMs)) : entry.dateText;
+  const text = [dateText, entry.valueText].filter(Boolean).join(' · ');
+  return { rowNumber: entry.rowNumber, reason, text: text.slice(0, MAX_SKIPPED_TEXT_LENGTH) };
+}
+
 function sortByInstant<Entry>(entries: Entry[], getInstant: (entry: Entry) => string): void {
   entries.sort((first, second) => Date.parse(getInstant(first)) - Date.parse(getInstant(second)));
 }
@@ -95,7 +107,7 @@ export function planImport(
 
   const today = toLocalDate(now);
   const plan: ImportPlan = { weights: [], doses: [], symptoms: [], skippedRows: [] };
-  const addEntry = ({ entry, date }: ImportAnalysis['datedEntries'][number]): SkipReason | null => {
+  const addEntry = ({ entry, date }: DatedEntry): SkipReason | null => {
     if (entry.skipReason) return entry.skipReason;
     const timestamp = date && resolveDate(date, dateOrder, now);
     if (!timestamp) return 'invalid_date';
@@ -114,10 +126,7 @@ export function planImport(
 
   for (const datedEntry of datedEntries) {
     const reason = addEntry(datedEntry);
-    if (!reason) continue;
-    const { rowNumber, dateText, valueText } = datedEntry.entry;
-    const text = [dateText, valueText].filter(Boolean).join(' · ');
-    plan.skippedRows.push({ rowNumber, reason, text: text.slice(0, MAX_SKIPPED_TEXT_LENGTH) });
+    if (reason) plan.skippedRows.push(toSkippedRow(datedEntry, reason));
   }
   sortByInstant(plan.weights, (weight) => weight.date);
   sortByInstant(plan.doses, (dose) => dose.takenAt);

@@ -5,8 +5,8 @@ export function splitWords(text: string): string[] {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f"'’״]/g, '')
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
+    .replace(/([a-z])(kgs?|lbs?)\b/g, '$1 $2')
     .replace(/ı/g, 'i')
     .replace(/([\u0590-\uffff])([a-z])/g, '$1 $2')
     .split(SEPARATOR_PATTERN)
