@@ -41,7 +41,7 @@ export interface ChipOption<Value> extends Pick<ChipProps, 'label' | 'icon' | 'a
   value: Value;
 }
 
-interface ChipGroupProps<Value> extends Pick<ChipProps, 'tone' | 'fills'> {
+export interface ChipGroupProps<Value> extends Pick<ChipProps, 'tone' | 'fills'> {
   label: string;
   isLabelHidden?: boolean;
   options: readonly ChipOption<Value>[];

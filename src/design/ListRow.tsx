@@ -12,6 +12,8 @@ import { spacing } from './tokens';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** The user's own text, cut to two lines. */
+  note?: string;
   icon?: IconComponent;
   tone?: Tone;
   value?: string;
@@ -23,13 +25,14 @@ export interface ListRowProps {
 }
 
 /** Has no horizontal padding: it belongs in a card or a sheet. */
-export function ListRow({ title, subtitle, icon, tone, value, valueColor, trailing, hasChevron, onPress }: ListRowProps): ReactElement {
+export function ListRow({ title, subtitle, note, icon, tone, value, valueColor, trailing, hasChevron, onPress }: ListRowProps): ReactElement {
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} size={38} />}
       <Column gap="none" fills>
         <Text weight="semibold">{title}</Text>
         {!!subtitle && <Text variant="caption" color="secondaryText">{subtitle}</Text>}
+        {!!note && <Text variant="caption" numberOfLines={2}>{note}</Text>}
       </Column>
       {!!value && (
         <Text weight={hasChevron ? 'regular' : 'bold'} color={valueColor ?? (hasChevron ? 'secondaryText' : 'text')} style={styles.value}>

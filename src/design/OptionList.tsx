@@ -16,7 +16,7 @@ export interface Option<Value> {
   icon?: IconComponent;
 }
 
-interface OptionListProps<Value> {
+export interface OptionListProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly Option<Value>[];

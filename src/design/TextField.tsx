@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme';
 import { radius, spacing } from './tokens';
 
-type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 
 /** A sheet provides the input component that lifts it above the keyboard. */
 export const InputComponentContext = createContext<InputComponent>(TextInput);

@@ -1,6 +1,6 @@
-import { desc, eq } from 'drizzle-orm';
+import { countDistinct, desc, eq } from 'drizzle-orm';
 
-import { symptomEntrySchema, type SymptomEntry } from '@/core/entities';
+import { symptomEntrySchema, type SymptomEntry, type SymptomType } from '@/core/entities';
 import type { DateRange } from '@/core/localDate';
 
 import { matchDateRange } from '../conditions';
@@ -25,6 +25,17 @@ export function listRecentSymptoms(database: Database, limit: number): Promise<S
     .orderBy(desc(symptoms.localDate), desc(symptoms.at))
     .limit(limit)
     .all();
+}
+
+export interface SymptomDayCount {
+  type: SymptomType;
+  dayCount: number;
+}
+
+/** Counts the days on which each type was logged, most frequent first. */
+export function countSymptomDays(database: Database, range: DateRange): Promise<SymptomDayCount[]> {
+  const dayCount = countDistinct(symptoms.localDate);
+  return database.select({ type: symptoms.type, dayCount }).from(symptoms).where(matchDateRange(symptoms, range)).groupBy(symptoms.type).orderBy(desc(dayCount)).all();
 }
 
 /** Inserts `entry`, or replaces the entry that has its id. */

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { toLocalDate, type LocalDate } from '@/core/localDate';
+import type { Database } from '@/db/database';
+import { useToast } from '@/features/overlays/useToast';
+import { useServices } from '@/services/useServices';
+
+export type WriteOperation = (database: Database, today: LocalDate) => Promise<unknown>;
+
+/** Returns a function that runs a write and resolves to its success. A failure shows a toast. */
+export function useWrite(): (operation: WriteOperation) => Promise<boolean> {
+  const { database, clock } = useServices();
+  const { t } = useTranslation();
+  const showToast = useToast();
+  return async (operation) => {
+    try {
+      await operation(database, toLocalDate(clock.getNow()));
+      return true;
+    } catch (error) {
+      console.warn(error);
+      showToast({ message: t('common.saveFailed'), isError: true });
+      return false;
+    }
+  };
+}

@@ -1,0 +1,4 @@
+export interface Haptics {
+  signalSave(): void;
+  signalSelection(): void;
+}
