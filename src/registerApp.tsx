@@ -9,7 +9,10 @@ import type { Services } from '@/services/services';
 const routeContext = require.context('./app', true, /\.tsx$/);
 
 /** `Wrapper` renders around the routes and can read the services. */
-export function registerApp(createServices: () => Promise<Services>, Wrapper: ComponentType<PropsWithChildren> = Fragment): void {
+export function registerApp(
+  createServices: () => Promise<Services>,
+  Wrapper: ComponentType<PropsWithChildren> = Fragment,
+): void {
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(() => (
     <Startup createServices={createServices}>

@@ -22,9 +22,22 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'solid', tone = 'primary', icon, isCompact, isDisabled, isBusy, accessibilityLabel, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'solid',
+  tone = 'primary',
+  icon,
+  isCompact,
+  isDisabled,
+  isBusy,
+  accessibilityLabel,
+  style,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const backgroundColor = { solid: colors[tone], tinted: colors.tints[tone], plain: 'transparent' }[variant];
+  const backgroundColor = { solid: colors[tone], tinted: colors.tints[tone], plain: 'transparent' }[
+    variant
+  ];
   const color: TextColor = variant === 'solid' ? 'onTone' : tone;
   return (
     <Touchable
@@ -32,7 +45,13 @@ export function Button({ label, onPress, variant = 'solid', tone = 'primary', ic
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, isDisabled && styles.disabled, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isDisabled && styles.disabled,
+        { backgroundColor },
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon icon={icon} color={color} size={18} />}
@@ -53,9 +72,21 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, isDirectional, isDisabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDirectional,
+  isDisabled,
+}: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={[styles.iconButton, isDisabled && styles.disabled]}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.iconButton, isDisabled && styles.disabled]}
+    >
       <Icon icon={icon} color={color} size={24} isDirectional={isDirectional} />
     </Touchable>
   );
@@ -63,10 +94,21 @@ export function IconButton({ icon, label, onPress, color, isDirectional, isDisab
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm,
-    paddingHorizontal: spacing.xl, paddingVertical: spacing.sm, borderRadius: radius.pill,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.pill,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
   disabled: { opacity: 0.4 },
-  iconButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  iconButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

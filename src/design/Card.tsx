@@ -19,12 +19,24 @@ export function Card({ onPress, style, ...props }: CardProps): ReactElement {
 }
 
 /** A card of rows with a divider between each two, under an optional section title. */
-export function ListCard({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+export function ListCard({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View>
       {title && (
-        <Text role="heading" variant="caption" weight="bold" color="secondaryText" style={styles.sectionTitle}>
+        <Text
+          role="heading"
+          variant="caption"
+          weight="bold"
+          color="secondaryText"
+          style={styles.sectionTitle}
+        >
           {title}
         </Text>
       )}

@@ -19,7 +19,16 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio', icon, tone = 'primary', fills, accessibilityLabel }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  icon,
+  tone = 'primary',
+  fills,
+  accessibilityLabel,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isSelected ? 'onTone' : 'text';
@@ -29,15 +38,24 @@ export function Chip({ label, isSelected, onPress, role = 'radio', icon, tone = 
       aria-checked={isSelected}
       aria-label={accessibilityLabel ?? label}
       onPress={onPress}
-      style={[styles.chip, fills && styles.filling, isSelected && { backgroundColor: colors[tone], borderColor: colors[tone] }]}
+      style={[
+        styles.chip,
+        fills && styles.filling,
+        isSelected && { backgroundColor: colors[tone], borderColor: colors[tone] },
+      ]}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text variant="caption" weight="bold" color={color} isCentered>{label}</Text>
+      <Text variant="caption" weight="bold" color={color} isCentered>
+        {label}
+      </Text>
     </Touchable>
   );
 }
 
-export interface ChipOption<Value> extends Pick<ChipProps, 'label' | 'icon' | 'accessibilityLabel'> {
+export interface ChipOption<Value> extends Pick<
+  ChipProps,
+  'label' | 'icon' | 'accessibilityLabel'
+> {
   value: Value;
 }
 
@@ -50,13 +68,30 @@ export interface ChipGroupProps<Value> extends Pick<ChipProps, 'tone' | 'fills'>
 }
 
 /** One choice among wrapping chips. With `fills`, the chips share the full width. */
-export function ChipGroup<Value extends string | number>({ label, isLabelHidden, options, value, onChange, ...chipProps }: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value extends string | number>({
+  label,
+  isLabelHidden,
+  options,
+  value,
+  onChange,
+  ...chipProps
+}: ChipGroupProps<Value>): ReactElement {
   return (
     <Column gap="xs">
-      {!isLabelHidden && <Text variant="caption" color="secondaryText">{label}</Text>}
+      {!isLabelHidden && (
+        <Text variant="caption" color="secondaryText">
+          {label}
+        </Text>
+      )}
       <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wraps>
         {options.map(({ value: optionValue, ...option }) => (
-          <Chip key={optionValue} isSelected={optionValue === value} onPress={() => onChange(optionValue)} {...option} {...chipProps} />
+          <Chip
+            key={optionValue}
+            isSelected={optionValue === value}
+            onPress={() => onChange(optionValue)}
+            {...option}
+            {...chipProps}
+          />
         ))}
       </Row>
     </Column>
@@ -65,8 +100,19 @@ export function ChipGroup<Value extends string | number>({ label, isLabelHidden,
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
-    minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6,
-    paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   filling: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

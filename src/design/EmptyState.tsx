@@ -20,15 +20,25 @@ interface EmptyStateProps {
 }
 
 /** Fills the screen for an empty, locked or failed state. */
-export function EmptyState({ title, message, mood = 'resting', action, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  mood = 'resting',
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <Column align="center" justify="center" gap="sm" style={styles.container}>
       <View style={styles.halo}>
         <Tully mood={mood} width={148} />
       </View>
-      <Text role="heading" variant="title" isCentered>{title}</Text>
-      <Text color="secondaryText" isCentered style={styles.message}>{message}</Text>
+      <Text role="heading" variant="title" isCentered>
+        {title}
+      </Text>
+      <Text color="secondaryText" isCentered style={styles.message}>
+        {message}
+      </Text>
       {action && <Button {...action} style={styles.action} />}
       {children}
     </Column>
@@ -36,10 +46,20 @@ export function EmptyState({ title, message, mood = 'resting', action, children 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: 64 },
+  container: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: 64,
+  },
   halo: {
-    width: 196, height: 196, marginBottom: spacing.md, alignItems: 'center', justifyContent: 'center',
-    borderRadius: radius.pill, backgroundColor: colors.tints.primary,
+    width: 196,
+    height: 196,
+    marginBottom: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.tints.primary,
   },
   message: { maxWidth: 320, marginBottom: spacing.md },
   action: { minWidth: 220 },

@@ -10,4 +10,6 @@ export function HeaderGradient(): ReactElement {
   return <LinearGradient colors={[colors.headerStart, colors.headerEnd]} style={styles.gradient} />;
 }
 
-const styles = StyleSheet.create({ gradient: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  gradient: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

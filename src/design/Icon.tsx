@@ -17,7 +17,12 @@ interface IconProps {
   isDirectional?: boolean;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 20, isDirectional }: IconProps): ReactElement {
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+  isDirectional,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   const isRtl = useIsRtl();
   return (
@@ -36,7 +41,12 @@ interface IconTileProps {
 /** An icon in a tinted rounded square. */
 export function IconTile({ icon, tone = 'primary', size = 44 }: IconTileProps): ReactElement {
   const { colors } = useTheme();
-  const shape = { width: size, height: size, borderRadius: size / 3, backgroundColor: colors.tints[tone] };
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: size / 3,
+    backgroundColor: colors.tints[tone],
+  };
   return (
     <View style={[styles.tile, shape]}>
       <Icon icon={icon} color={tone} size={size / 2} />

@@ -25,17 +25,40 @@ export interface ListRowProps {
 }
 
 /** Has no horizontal padding: it belongs in a card or a sheet. */
-export function ListRow({ title, subtitle, note, icon, tone, value, valueColor, trailing, hasChevron, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  note,
+  icon,
+  tone,
+  value,
+  valueColor,
+  trailing,
+  hasChevron,
+  onPress,
+}: ListRowProps): ReactElement {
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} size={38} />}
       <Column gap="none" fills>
         <Text weight="semibold">{title}</Text>
-        {!!subtitle && <Text variant="caption" color="secondaryText">{subtitle}</Text>}
-        {!!note && <Text variant="caption" numberOfLines={2}>{note}</Text>}
+        {!!subtitle && (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+        {!!note && (
+          <Text variant="caption" numberOfLines={2}>
+            {note}
+          </Text>
+        )}
       </Column>
       {!!value && (
-        <Text weight={hasChevron ? 'regular' : 'bold'} color={valueColor ?? (hasChevron ? 'secondaryText' : 'text')} style={styles.value}>
+        <Text
+          weight={hasChevron ? 'regular' : 'bold'}
+          color={valueColor ?? (hasChevron ? 'secondaryText' : 'text')}
+          style={styles.value}
+        >
           {value}
         </Text>
       )}
@@ -45,7 +68,11 @@ export function ListRow({ title, subtitle, note, icon, tone, value, valueColor, 
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
       {content}
     </Pressable>
   );
@@ -57,7 +84,12 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   isDisabled?: boolean;
 }
 
-export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -78,7 +110,13 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
   pressed: { opacity: 0.55 },
   value: { maxWidth: '45%', flexShrink: 0, textAlign: 'right' },
 });

@@ -20,10 +20,22 @@ interface NoticeProps {
 }
 
 /** A tinted panel for a tip, a warning or a failure. */
-export function Notice({ title, message, tone = 'primary', icon, isAlert, children }: NoticeProps): ReactElement {
+export function Notice({
+  title,
+  message,
+  tone = 'primary',
+  icon,
+  isAlert,
+  children,
+}: NoticeProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Row role={isAlert ? 'alert' : undefined} aria-live={isAlert ? 'polite' : undefined} align="flex-start" style={[styles.notice, { backgroundColor: colors.tints[tone] }]}>
+    <Row
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? 'polite' : undefined}
+      align="flex-start"
+      style={[styles.notice, { backgroundColor: colors.tints[tone] }]}
+    >
       {icon && <Icon icon={icon} color={tone} />}
       <Column gap="xs" fills>
         {!!title && <Text weight="bold">{title}</Text>}

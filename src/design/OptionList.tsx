@@ -25,20 +25,39 @@ export interface OptionListProps<Value> {
 }
 
 /** One choice among full-width options that need a description. */
-export function OptionList<Value extends string>({ label, options, value, onChange }: OptionListProps<Value>): ReactElement {
+export function OptionList<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionListProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <Column role="radiogroup" aria-label={label} gap="sm">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.value} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)} style={[styles.option, isSelected && styles.selected]}>
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, isSelected && styles.selected]}
+          >
             {option.icon && <IconTile icon={option.icon} size={40} />}
             <Column gap="none" fills>
               <Text weight="bold">{option.title}</Text>
-              {!!option.description && <Text variant="caption" color="secondaryText">{option.description}</Text>}
+              {!!option.description && (
+                <Text variant="caption" color="secondaryText">
+                  {option.description}
+                </Text>
+              )}
             </Column>
-            <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'primary' : 'secondaryText'} size={22} />
+            <Icon
+              icon={isSelected ? CircleCheck : Circle}
+              color={isSelected ? 'primary' : 'secondaryText'}
+              size={22}
+            />
           </Touchable>
         );
       })}
@@ -48,8 +67,16 @@ export function OptionList<Value extends string>({ label, options, value, onChan
 
 const useStyles = createThemedStyles(({ colors }) => ({
   option: {
-    minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingHorizontal: spacing.lg,
-    borderRadius: radius.tile, borderWidth: 1.5, borderColor: colors.border, backgroundColor: colors.surface,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.tile,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary },
 }));

@@ -23,8 +23,13 @@ export function toPercent(ratio: number): number {
 
 export function getProgressAccessibility({ ratio, label, valueText }: ProgressProps): ViewProps {
   return {
-    accessible: true, role: 'progressbar', 'aria-label': label, 'aria-valuemin': 0, 'aria-valuemax': 100,
-    'aria-valuenow': toPercent(ratio), 'aria-valuetext': valueText,
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': toPercent(ratio),
+    'aria-valuetext': valueText,
   };
 }
 
@@ -32,10 +37,17 @@ export function ProgressBar(props: ProgressProps): ReactElement {
   const { ratio, tone = 'primary' } = props;
   const { colors } = useTheme();
   return (
-    <View {...getProgressAccessibility(props)} style={[styles.track, { backgroundColor: colors.tints[tone] }]}>
-      <View style={[styles.track, { width: `${toPercent(ratio)}%`, backgroundColor: colors[tone] }]} />
+    <View
+      {...getProgressAccessibility(props)}
+      style={[styles.track, { backgroundColor: colors.tints[tone] }]}
+    >
+      <View
+        style={[styles.track, { width: `${toPercent(ratio)}%`, backgroundColor: colors[tone] }]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ track: { height: 8, borderRadius: radius.pill, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  track: { height: 8, borderRadius: radius.pill, overflow: 'hidden' },
+});

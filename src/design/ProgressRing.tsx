@@ -12,7 +12,12 @@ interface ProgressRingProps extends ProgressProps {
   children?: ReactNode;
 }
 
-export function ProgressRing({ size = 120, strokeWidth = 11, children, ...progress }: ProgressRingProps): ReactElement {
+export function ProgressRing({
+  size = 120,
+  strokeWidth = 11,
+  children,
+  ...progress
+}: ProgressRingProps): ReactElement {
   const { ratio, tone = 'primary' } = progress;
   const { colors } = useTheme();
   const center = size / 2;
@@ -20,7 +25,10 @@ export function ProgressRing({ size = 120, strokeWidth = 11, children, ...progre
   const circumference = 2 * Math.PI * ringRadius;
   const circle = { cx: center, cy: center, r: ringRadius, strokeWidth, fill: 'none' };
   return (
-    <View {...getProgressAccessibility(progress)} style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}>
+    <View
+      {...getProgressAccessibility(progress)}
+      style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}
+    >
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Circle {...circle} stroke={colors.tints[tone]} />
         {ratio > 0 && (

@@ -9,7 +9,15 @@ import { radius } from './tokens';
 export function Skeleton({ height }: { height: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  return <View accessible role="progressbar" aria-label={t('common.loading')} testID="skeleton" style={[styles.skeleton, { height }]} />;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      testID="skeleton"
+      style={[styles.skeleton, { height }]}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ raisedSurface }) => ({

@@ -16,7 +16,9 @@ interface StatTileProps {
 export function StatTile({ label, value, onPress, children }: StatTileProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <Text variant="caption" color="secondaryText">{label}</Text>
+      <Text variant="caption" color="secondaryText">
+        {label}
+      </Text>
       <Text variant="heading">{value}</Text>
       {children}
     </Card>

@@ -1,7 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from './Icon';
 import { createThemedStyles } from './theme';
@@ -41,7 +43,12 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface },
   action: {
-    width: 72, margin: spacing.xs, marginStart: spacing.md, alignItems: 'center', justifyContent: 'center',
-    borderRadius: radius.input, backgroundColor: colors.symptom,
+    width: 72,
+    margin: spacing.xs,
+    marginStart: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+    backgroundColor: colors.symptom,
   },
 }));

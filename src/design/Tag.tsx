@@ -20,11 +20,18 @@ export function Tag({ label, tone = 'primary', icon }: TagProps): ReactElement {
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor: colors.tints[tone] }]}>
       {icon && <Icon icon={icon} color={tone} size={13} />}
-      <Text variant="caption" weight="bold" onTint={tone}>{label}</Text>
+      <Text variant="caption" weight="bold" onTint={tone}>
+        {label}
+      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radius.pill },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
 });

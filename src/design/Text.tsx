@@ -17,9 +17,21 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Large type grows less than body text, as in the systems' own type scales. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { figure: 1.3, title: 1.6, micro: 1.3 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  figure: 1.3,
+  title: 1.6,
+  micro: 1.3,
+};
 
-export function Text({ variant = 'body', weight, color = 'text', onTint, isCentered, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  onTint,
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { colors, typeface } = useTheme();
   const token = textVariants[variant];
   return (

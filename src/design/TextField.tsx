@@ -1,4 +1,11 @@
-import { createContext, use, useState, type ComponentType, type ReactElement, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
@@ -27,17 +34,37 @@ export interface TextFieldProps extends TextInputProps {
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   if (!message) return null;
-  return <Text role="alert" aria-live="polite" variant="caption" weight="semibold" color="symptom">{message}</Text>;
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" weight="semibold" color="symptom">
+      {message}
+    </Text>
+  );
 }
 
-export function TextField({ label, isLabelHidden, icon, unit, hint, error, fills, style, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden,
+  icon,
+  unit,
+  hint,
+  error,
+  fills,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const Input = use(InputComponentContext);
   const styles = useStyles();
   const { colors, mode } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs" fills={fills}>
-      {!isLabelHidden && <Text variant="caption" color="secondaryText">{label}</Text>}
+      {!isLabelHidden && (
+        <Text variant="caption" color="secondaryText">
+          {label}
+        </Text>
+      )}
       <Row gap="sm" style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
         {icon && <Icon icon={icon} color="secondaryText" />}
         <Input
@@ -56,22 +83,48 @@ export function TextField({ label, isLabelHidden, icon, unit, hint, error, fills
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           {...inputProps}
         />
-        {!!unit && <Text color="secondaryText" style={styles.unit}>{unit}</Text>}
+        {!!unit && (
+          <Text color="secondaryText" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
       </Row>
       <FieldError message={error} />
-      {!!hint && !error && <Text variant="caption" color="secondaryText">{hint}</Text>}
+      {!!hint && !error && (
+        <Text variant="caption" color="secondaryText">
+          {hint}
+        </Text>
+      )}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, typeface }) => ({
-  box: { paddingHorizontal: 14, borderRadius: radius.input, borderWidth: 1.5, borderColor: colors.border, backgroundColor: colors.surface },
+  box: {
+    paddingHorizontal: 14,
+    borderRadius: radius.input,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.symptom },
   input: {
-    ...typeface.weights.semibold, flex: 1, minWidth: 0, minHeight: 48, paddingVertical: spacing.md, fontSize: 17, color: colors.text,
-    outlineStyle: 'solid', outlineWidth: 0,
+    ...typeface.weights.semibold,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingVertical: spacing.md,
+    fontSize: 17,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
-  multiline: { ...typeface.weights.regular, fontSize: 15, maxHeight: 160, textAlignVertical: 'top' },
+  multiline: {
+    ...typeface.weights.regular,
+    fontSize: 15,
+    maxHeight: 160,
+    textAlignVertical: 'top',
+  },
   unit: { flexShrink: 0 },
 }));

@@ -25,8 +25,26 @@ export function Column({ gap, align, justify, fills, style, ...props }: StackPro
   return <View style={[getStackStyle({ gap, align, justify, fills }), style]} {...props} />;
 }
 
-export function Row({ gap, align = 'center', justify, fills, wraps, style, ...props }: StackProps & { wraps?: boolean }): ReactElement {
-  return <View style={[styles.row, wraps && styles.wrapping, getStackStyle({ gap, align, justify, fills }), style]} {...props} />;
+export function Row({
+  gap,
+  align = 'center',
+  justify,
+  fills,
+  wraps,
+  style,
+  ...props
+}: StackProps & { wraps?: boolean }): ReactElement {
+  return (
+    <View
+      style={[
+        styles.row,
+        wraps && styles.wrapping,
+        getStackStyle({ gap, align, justify, fills }),
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 export function Divider(): ReactElement {

@@ -6,4 +6,11 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import Weight from 'lucide-react-native/icons/weight';
 
 /** One icon for each kind of entry. A dose uses the key of its medication's form. */
-export const METRIC_ICONS = { injection: Syringe, pill: Pill, weight: Weight, meal: Utensils, symptom: Activity, water: GlassWater } as const;
+export const METRIC_ICONS = {
+  injection: Syringe,
+  pill: Pill,
+  weight: Weight,
+  meal: Utensils,
+  symptom: Activity,
+  water: GlassWater,
+} as const;

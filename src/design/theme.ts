@@ -15,7 +15,9 @@ export interface Theme {
 export function createTheme(mode: ColorMode, typeface: Typeface): Theme {
   const colors = COLORS_BY_MODE[mode];
   const edge: ViewStyle =
-    mode === 'light' ? { boxShadow: '0 6px 16px rgba(30, 58, 138, 0.07)' } : { borderWidth: 1, borderColor: colors.border };
+    mode === 'light'
+      ? { boxShadow: '0 6px 16px rgba(30, 58, 138, 0.07)' }
+      : { borderWidth: 1, borderColor: colors.border };
   return { mode, colors, typeface, raisedSurface: { backgroundColor: colors.surface, ...edge } };
 }
 

@@ -50,11 +50,16 @@ function isSameYear(first: LocalDate, second: LocalDate): boolean {
   return first.slice(0, 4) === second.slice(0, 4);
 }
 
-export function createDateFormatters(t: TFunction, { localeTag, uses24HourClock, today }: DateFormatOptions): DateFormatters {
+export function createDateFormatters(
+  t: TFunction,
+  { localeTag, uses24HourClock, today }: DateFormatOptions,
+): DateFormatters {
   // A cached formatter keeps the time zone of its creation, so all of them format in UTC.
   const formatsByStyle = new Map<string, Intl.DateTimeFormat>();
   function formatInUtc(date: Date, styleName: string, options: Intl.DateTimeFormatOptions): string {
-    const format = formatsByStyle.get(styleName) ?? new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC', calendar: 'gregory' });
+    const format =
+      formatsByStyle.get(styleName) ??
+      new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC', calendar: 'gregory' });
     formatsByStyle.set(styleName, format);
     return format.format(date);
   }
@@ -82,9 +87,15 @@ export function createDateFormatters(t: TFunction, { localeTag, uses24HourClock,
   }
 
   return {
-    formatDate, formatDay, formatTime,
+    formatDate,
+    formatDay,
+    formatTime,
     formatDateRange: ({ startDate, endDate }) =>
-      t('common.dateRange', { start: formatDate(startDate, isSameYear(startDate, endDate) ? 'monthDay' : 'medium'), end: formatDate(endDate) }),
-    formatDayAndTime: ({ instant, localDate }) => t('common.dayAndTime', { day: formatDay(localDate), time: formatTime(instant) }),
+      t('common.dateRange', {
+        start: formatDate(startDate, isSameYear(startDate, endDate) ? 'monthDay' : 'medium'),
+        end: formatDate(endDate),
+      }),
+    formatDayAndTime: ({ instant, localDate }) =>
+      t('common.dayAndTime', { day: formatDay(localDate), time: formatTime(instant) }),
   };
 }

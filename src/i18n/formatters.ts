@@ -2,7 +2,11 @@ import type { TFunction } from 'i18next';
 
 import type { Units } from '@/core/entities';
 
-import { createDateFormatters, type DateFormatOptions, type DateFormatters } from './dateFormatters';
+import {
+  createDateFormatters,
+  type DateFormatOptions,
+  type DateFormatters,
+} from './dateFormatters';
 import { createQuantityFormatters, type QuantityFormatters } from './quantityFormatters';
 
 export interface FormatOptions extends DateFormatOptions {
@@ -14,5 +18,9 @@ export interface FormatOptions extends DateFormatOptions {
 export type Formatters = FormatOptions & DateFormatters & QuantityFormatters;
 
 export function createFormatters(t: TFunction, options: FormatOptions): Formatters {
-  return { ...options, ...createDateFormatters(t, options), ...createQuantityFormatters(t, options.localeTag, options.units) };
+  return {
+    ...options,
+    ...createDateFormatters(t, options),
+    ...createQuantityFormatters(t, options.localeTag, options.units),
+  };
 }

@@ -42,7 +42,11 @@ export interface QuantityFormatters {
   formatHeight(heightCm: number): string;
 }
 
-export function createQuantityFormatters(t: TFunction, localeTag: string, units: Units): QuantityFormatters {
+export function createQuantityFormatters(
+  t: TFunction,
+  localeTag: string,
+  units: Units,
+): QuantityFormatters {
   // Constructing an Intl formatter is slow on Hermes.
   const formatsByOptions = new Map<string, Intl.NumberFormat>();
   function formatWithOptions(value: number, options: Intl.NumberFormatOptions): string {
@@ -53,11 +57,16 @@ export function createQuantityFormatters(t: TFunction, localeTag: string, units:
   }
 
   const weightUnit = t(`units.${units}`);
-  const formatNumber = (value: number, maximumFractionDigits = 0): string => formatWithOptions(value, { maximumFractionDigits });
-  const formatQuantity = (value: string, unit: string): string => t('units.quantity', { value, unit });
+  const formatNumber = (value: number, maximumFractionDigits = 0): string =>
+    formatWithOptions(value, { maximumFractionDigits });
+  const formatQuantity = (value: string, unit: string): string =>
+    t('units.quantity', { value, unit });
   const formatDoseValue = (doseMg: number): string => formatNumber(doseMg, DOSE_DECIMAL_COUNT);
   const formatWeightValue = (weightKg: number): string =>
-    formatWithOptions(convertKgToUnits(weightKg, units), { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+    formatWithOptions(convertKgToUnits(weightKg, units), {
+      minimumFractionDigits: 1,
+      maximumFractionDigits: 1,
+    });
 
   function formatWeightChangeValue(changeKg: number): string {
     const magnitude = formatWeightValue(Math.abs(changeKg));
@@ -66,7 +75,8 @@ export function createQuantityFormatters(t: TFunction, localeTag: string, units:
   }
 
   function formatVolume(ml: number): string {
-    if (units === 'lb') return formatQuantity(formatNumber(convertMlToUnits(ml, units)), t('units.flOz'));
+    if (units === 'lb')
+      return formatQuantity(formatNumber(convertMlToUnits(ml, units)), t('units.flOz'));
     if (ml < ML_PER_L) return formatQuantity(formatNumber(ml), t('units.ml'));
     return formatQuantity(formatNumber(ml / ML_PER_L, 2), t('units.l'));
   }
@@ -80,9 +90,17 @@ export function createQuantityFormatters(t: TFunction, localeTag: string, units:
   return {
     weightUnit,
     volumeUnit: t(units === 'lb' ? 'units.flOz' : 'units.ml'),
-    formatNumber, formatQuantity, formatDoseValue, formatWeightValue, formatWeightChangeValue, formatVolume, formatHeight,
-    formatInputNumber: (value, maximumFractionDigits = DOSE_DECIMAL_COUNT) => formatWithOptions(value, { maximumFractionDigits, useGrouping: false }),
-    formatPercent: (ratio, maximumFractionDigits = 0) => formatWithOptions(ratio, { style: 'percent', maximumFractionDigits }),
+    formatNumber,
+    formatQuantity,
+    formatDoseValue,
+    formatWeightValue,
+    formatWeightChangeValue,
+    formatVolume,
+    formatHeight,
+    formatInputNumber: (value, maximumFractionDigits = DOSE_DECIMAL_COUNT) =>
+      formatWithOptions(value, { maximumFractionDigits, useGrouping: false }),
+    formatPercent: (ratio, maximumFractionDigits = 0) =>
+      formatWithOptions(ratio, { style: 'percent', maximumFractionDigits }),
     formatWeight: (weightKg) => formatQuantity(formatWeightValue(weightKg), weightUnit),
     formatWeightChange: (changeKg) => formatQuantity(formatWeightChangeValue(changeKg), weightUnit),
     formatDose: (doseMg) => formatQuantity(formatDoseValue(doseMg), t('units.mg')),

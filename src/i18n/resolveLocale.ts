@@ -18,7 +18,10 @@ function findLanguage(tag: string): Language | undefined {
  * Chooses `languageSetting`, or else the first supported one of `phoneTags`, or else English.
  * Formats use the phone's region when the phone lists that language.
  */
-export function resolveLocale(languageSetting: string, phoneTags: readonly string[]): ResolvedLocale {
+export function resolveLocale(
+  languageSetting: string,
+  phoneTags: readonly string[],
+): ResolvedLocale {
   const language = [languageSetting, ...phoneTags].map(findLanguage).find(Boolean) ?? LANGUAGES[0];
   const localeTag = phoneTags.find((tag) => findLanguage(tag) === language) ?? language.code;
   return { language, localeTag };

@@ -35,7 +35,13 @@ export interface SymptomDayCount {
 /** Counts the days on which each type was logged, most frequent first. */
 export function countSymptomDays(database: Database, range: DateRange): Promise<SymptomDayCount[]> {
   const dayCount = countDistinct(symptoms.localDate);
-  return database.select({ type: symptoms.type, dayCount }).from(symptoms).where(matchDateRange(symptoms, range)).groupBy(symptoms.type).orderBy(desc(dayCount)).all();
+  return database
+    .select({ type: symptoms.type, dayCount })
+    .from(symptoms)
+    .where(matchDateRange(symptoms, range))
+    .groupBy(symptoms.type)
+    .orderBy(desc(dayCount))
+    .all();
 }
 
 /** Inserts `entry`, or replaces the entry that has its id. */

@@ -7,7 +7,13 @@ import { TULLY_COLORS } from './palette';
 
 const { ink, highlight, pink, gold, lavender, water } = TULLY_COLORS;
 const SPARKLE_PATH = 'M0-8Q1-1 8 0Q1 1 0 8Q-1 1-8 0Q-1-1 0-8z';
-const line = { stroke: ink, strokeWidth: 2.8, strokeLinecap: 'round', strokeLinejoin: 'round', fill: 'none' } as const;
+const line = {
+  stroke: ink,
+  strokeWidth: 2.8,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+  fill: 'none',
+} as const;
 
 const openEyes = (
   <>
@@ -31,7 +37,10 @@ export const EXPRESSIONS: Record<CoachMood, ReactElement> = {
       {openEyes}
       {smallSmile}
       <Path d="M107 42l8-3M143 42l-8-3" {...line} strokeWidth={2.2} />
-      <Path d="M82 30c-12-8-11-17-4.5-17c2.5 0 4 1.5 4.5 3c.5-1.5 2-3 4.5-3c6.5 0 7.5 9-4.5 17z" fill={pink} />
+      <Path
+        d="M82 30c-12-8-11-17-4.5-17c2.5 0 4 1.5 4.5 3c.5-1.5 2-3 4.5-3c6.5 0 7.5 9-4.5 17z"
+        fill={pink}
+      />
     </>
   ),
   celebrating: (

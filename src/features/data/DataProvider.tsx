@@ -1,4 +1,9 @@
-import { QueryCache, QueryClient, QueryClientProvider, type QueryFilters } from '@tanstack/react-query';
+import {
+  QueryCache,
+  QueryClient,
+  QueryClientProvider,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { TableName } from '@/db/database';
@@ -28,7 +33,9 @@ export function DataProvider({ children }: { children: ReactNode }): ReactElemen
   useEffect(
     () =>
       database.subscribeToChanges(async (writtenTables) => {
-        const filters: QueryFilters = { predicate: ({ meta }) => meta?.tables?.some((table) => writtenTables.has(table)) ?? false };
+        const filters: QueryFilters = {
+          predicate: ({ meta }) => meta?.tables?.some((table) => writtenTables.has(table)) ?? false,
+        };
         // Invalidation alone does not restart a first load, which may have read rows before the write.
         await queryClient.cancelQueries(filters);
         await queryClient.invalidateQueries(filters);

@@ -16,7 +16,10 @@ export function ClockProvider({ children }: { children: ReactNode }): ReactEleme
   const [now, setNow] = useState(() => clock.getNow());
   useOnResume(() => setNow(clock.getNow()));
   useEffect(() => {
-    const timer = setTimeout(() => setNow(clock.getNow()), MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE));
+    const timer = setTimeout(
+      () => setNow(clock.getNow()),
+      MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE),
+    );
     return () => clearTimeout(timer);
   }, [clock, now]);
   return (

@@ -15,7 +15,13 @@ interface DatabaseQueryOptions<Data> {
   isEnabled?: boolean;
 }
 
-export function useDatabaseQuery<Data>({ key, tables, load, keepsPreviousData, isEnabled }: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
+export function useDatabaseQuery<Data>({
+  key,
+  tables,
+  load,
+  keepsPreviousData,
+  isEnabled,
+}: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
   const { database } = useServices();
   return useQuery({
     queryKey: key,

@@ -24,7 +24,13 @@ export interface EntryMutations<Entry> {
 }
 
 /** Add, edit and delete for one kind of log entry, each with Undo. */
-export function useEntryMutations<Entry extends { id: string }>({ save, remove, getSavedMessage, deletedMessage, deleteTitle }: EntryMutationOptions<Entry>): EntryMutations<Entry> {
+export function useEntryMutations<Entry extends { id: string }>({
+  save,
+  remove,
+  getSavedMessage,
+  deletedMessage,
+  deleteTitle,
+}: EntryMutationOptions<Entry>): EntryMutations<Entry> {
   const { t } = useTranslation();
   const runUndoableWrite = useUndoableWrite();
   const requestConfirmation = useConfirmation();
@@ -32,11 +38,17 @@ export function useEntryMutations<Entry extends { id: string }>({ save, remove, 
     saveEntry: (entry, previousEntry) =>
       runUndoableWrite({
         write: (database, today) => save(database, entry, today),
-        undo: (database, today) => (previousEntry ? save(database, previousEntry, today) : remove(database, entry.id, today)),
+        undo: (database, today) =>
+          previousEntry ? save(database, previousEntry, today) : remove(database, entry.id, today),
         message: previousEntry ? t('common.changesSaved') : getSavedMessage(entry),
       }),
     async deleteEntry(entry) {
-      const isConfirmed = await requestConfirmation({ title: deleteTitle, message: t('common.deleteMessage'), confirmLabel: t('common.delete'), isDestructive: true });
+      const isConfirmed = await requestConfirmation({
+        title: deleteTitle,
+        message: t('common.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
       if (!isConfirmed) return false;
       return runUndoableWrite({
         write: (database, today) => remove(database, entry.id, today),

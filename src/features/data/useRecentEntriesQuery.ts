@@ -19,7 +19,12 @@ export function useRecentEntriesQuery<Entry>(
   listRecent: (database: Database, limit: number) => Promise<Entry[]>,
 ): RecentEntries<Entry> {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useDatabaseQuery({ key: [name, limit], tables, load: (database) => listRecent(database, limit), keepsPreviousData: true });
+  const query = useDatabaseQuery({
+    key: [name, limit],
+    tables,
+    load: (database) => listRecent(database, limit),
+    keepsPreviousData: true,
+  });
   return {
     query,
     loadMore() {

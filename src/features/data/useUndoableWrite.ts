@@ -29,7 +29,11 @@ export function useUndoableWrite(): (change: UndoableWrite) => Promise<boolean> 
 
   return async ({ write, undo, message }) => {
     const timeMs = performance.now();
-    if (lastCall.current?.message === message && timeMs - lastCall.current.timeMs < DOUBLE_TAP_INTERVAL_MS) return false;
+    if (
+      lastCall.current?.message === message &&
+      timeMs - lastCall.current.timeMs < DOUBLE_TAP_INTERVAL_MS
+    )
+      return false;
     lastCall.current = { message, timeMs };
     if (!(await runWrite(write))) {
       lastCall.current = null;

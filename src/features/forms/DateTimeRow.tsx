@@ -14,7 +14,10 @@ import { useFormatters } from '@/i18n/useFormatters';
 import type { DateTimePickerProps } from '@/services/dateTimePicker/dateTimePicker';
 import { useServices } from '@/services/useServices';
 
-interface DateTimeRowProps extends Pick<DateTimePickerProps, 'mode' | 'label' | 'value' | 'onChange'> {
+interface DateTimeRowProps extends Pick<
+  DateTimePickerProps,
+  'mode' | 'label' | 'value' | 'onChange'
+> {
   valueText: string;
   error?: string;
 }
@@ -34,11 +37,18 @@ export function DateTimeRow({ valueText, error, ...pickerProps }: DateTimeRowPro
 
   return (
     <Column gap="xs">
-      <Pressable role="button" aria-expanded={isOpen} onPress={togglePicker} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={togglePicker}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
         <Icon icon={isTimeOnly ? Clock : CalendarClock} color="secondaryText" />
         <Row gap="xs" justify="space-between" wraps fills>
           <Text>{pickerProps.label}</Text>
-          <Text weight="bold" color={error ? 'symptom' : 'primary'}>{valueText}</Text>
+          <Text weight="bold" color={error ? 'symptom' : 'primary'}>
+            {valueText}
+          </Text>
         </Row>
       </Pressable>
       {isOpen && (

@@ -22,7 +22,15 @@ interface FormSheetProps<Input extends FieldValues, Output> {
 }
 
 /** A sheet with a form: it saves once for a double tap, and asks before it discards input. */
-export function FormSheet<Input extends FieldValues, Output>({ title, form, saveLabel, onSave, onDelete, footnote, children }: FormSheetProps<Input, Output>): ReactElement {
+export function FormSheet<Input extends FieldValues, Output>({
+  title,
+  form,
+  saveLabel,
+  onSave,
+  onDelete,
+  footnote,
+  children,
+}: FormSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
   const { isDirty } = useFormState({ control: form.control });
@@ -41,14 +49,27 @@ export function FormSheet<Input extends FieldValues, Output>({ title, form, save
 
   const footer = (
     <>
-      {!!footnote && <Text variant="caption" color="secondaryText" isCentered>{footnote}</Text>}
+      {!!footnote && (
+        <Text variant="caption" color="secondaryText" isCentered>
+          {footnote}
+        </Text>
+      )}
       <Button label={saveLabel} onPress={() => void form.handleSubmit(saveValues)()} />
     </>
   );
   return (
     <Sheet title={title} hasUnsavedInput={isDirty} footer={footer}>
       {children}
-      {onDelete && <Button label={t('common.delete')} icon={Trash} variant="plain" tone="symptom" isCompact onPress={deleteEntry} />}
+      {onDelete && (
+        <Button
+          label={t('common.delete')}
+          icon={Trash}
+          variant="plain"
+          tone="symptom"
+          isCompact
+          onPress={deleteEntry}
+        />
+      )}
     </Sheet>
   );
 }

@@ -16,21 +16,53 @@ import type { FieldBinding } from './useSchemaForm';
 type TextBinding<Input extends FieldValues, Output> = FieldBinding<Input, Output, string>;
 type Unbound<Props> = Omit<Props, 'value' | 'onChange'>;
 
-export function FormTextField<Input extends FieldValues, Output>({ control, name, ...props }: TextBinding<Input, Output> & TextFieldProps): ReactElement {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} {...props} />;
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: TextBinding<Input, Output> & TextFieldProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
 }
 
-export function FormNumberField<Input extends FieldValues, Output>(props: TextBinding<Input, Output> & TextFieldProps): ReactElement {
+export function FormNumberField<Input extends FieldValues, Output>(
+  props: TextBinding<Input, Output> & TextFieldProps,
+): ReactElement {
   return <FormTextField inputMode="decimal" maxLength={12} selectTextOnFocus {...props} />;
 }
 
-export function FormNotesField<Input extends FieldValues, Output>(props: TextBinding<Input, Output>): ReactElement {
+export function FormNotesField<Input extends FieldValues, Output>(
+  props: TextBinding<Input, Output>,
+): ReactElement {
   const { t } = useTranslation();
-  return <FormTextField label={t('forms.note')} placeholder={t('forms.notePlaceholder')} icon={NotebookPen} isLabelHidden multiline {...props} />;
+  return (
+    <FormTextField
+      label={t('forms.note')}
+      placeholder={t('forms.notePlaceholder')}
+      icon={NotebookPen}
+      isLabelHidden
+      multiline
+      {...props}
+    />
+  );
 }
 
-export function FormTimestampField<Input extends FieldValues, Output>({ control, name }: FieldBinding<Input, Output, Timestamp>): ReactElement {
+export function FormTimestampField<Input extends FieldValues, Output>({
+  control,
+  name,
+}: FieldBinding<Input, Output, Timestamp>): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const { field, fieldState } = useController({ control, name });
@@ -47,7 +79,12 @@ export function FormTimestampField<Input extends FieldValues, Output>({ control,
   );
 }
 
-export function FormChipField<Input extends FieldValues, Output, Value extends string | number>({ control, name, ...props }: FieldBinding<Input, Output, string | number> & Unbound<ChipGroupProps<Value>>): ReactElement {
+export function FormChipField<Input extends FieldValues, Output, Value extends string | number>({
+  control,
+  name,
+  ...props
+}: FieldBinding<Input, Output, string | number | undefined> &
+  Unbound<ChipGroupProps<Value>>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <Column gap="xs">
@@ -57,7 +94,12 @@ export function FormChipField<Input extends FieldValues, Output, Value extends s
   );
 }
 
-export function FormOptionField<Input extends FieldValues, Output, Value extends string>({ control, name, ...props }: TextBinding<Input, Output> & Unbound<OptionListProps<Value>>): ReactElement {
+export function FormOptionField<Input extends FieldValues, Output, Value extends string>({
+  control,
+  name,
+  ...props
+}: FieldBinding<Input, Output, string | undefined> &
+  Unbound<OptionListProps<Value>>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <Column gap="sm">

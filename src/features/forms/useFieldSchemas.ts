@@ -22,7 +22,9 @@ export interface NumberSchemaOptions extends ParseNumberOptions {
 export interface FieldSchemas {
   createNumberSchema(options: NumberSchemaOptions): z.ZodType<number, string>;
   /** Rejects an undefined value. */
-  createChoiceSchema<const Value extends string | number>(values: readonly Value[]): z.ZodType<Value, Value>;
+  createChoiceSchema<const Value extends string | number>(
+    values: readonly Value[],
+  ): z.ZodType<Value, Value>;
   /** Rejects a future instant. */
   timestampSchema: z.ZodType<Timestamp, Timestamp>;
   nameSchema: z.ZodString;
@@ -35,20 +37,30 @@ export function useFieldSchemas(): FieldSchemas {
   const { clock } = useServices();
 
   function createTextSchema(maxLength: number): z.ZodString {
-    return z.string().trim().max(maxLength, t('forms.tooLong', { max: formatNumber(maxLength) }));
+    return z
+      .string()
+      .trim()
+      .max(maxLength, t('forms.tooLong', { max: formatNumber(maxLength) }));
   }
 
   function createNumberSchema(options: NumberSchemaOptions): z.ZodType<number, string> {
     const { range, isInteger, toStoredValue } = options;
     const formatLimit = options.formatLimit ?? ((limit: number) => formatNumber(limit, 2));
-    const message = t(isInteger ? 'forms.wholeNumberRange' : 'forms.numberRange', { min: formatLimit(range.min), max: formatLimit(range.max) });
+    const message = t(isInteger ? 'forms.wholeNumberRange' : 'forms.numberRange', {
+      min: formatLimit(range.min),
+      max: formatLimit(range.max),
+    });
     return z
       .string()
       .transform((text) => {
         const typedValue = parseNumber(text, options);
         return typedValue !== null && toStoredValue ? toStoredValue(typedValue) : typedValue;
       })
-      .pipe((isInteger ? z.int(message) : z.number(message)).min(range.min, message).max(range.max, message));
+      .pipe(
+        (isInteger ? z.int(message) : z.number(message))
+          .min(range.min, message)
+          .max(range.max, message),
+      );
   }
 
   return {

@@ -34,11 +34,21 @@ interface EntryListScreenProps<Entry> extends ScreenHeaderProps {
 }
 
 function isSameMonth(first: DatedEntry, second: DatedEntry | undefined): boolean {
-  return first.localDate.slice(0, 'YYYY-MM'.length) === second?.localDate.slice(0, 'YYYY-MM'.length);
+  return (
+    first.localDate.slice(0, 'YYYY-MM'.length) === second?.localDate.slice(0, 'YYYY-MM'.length)
+  );
 }
 
 /** A log, newest first, in one card for each month. Each row can be swiped to delete. */
-export function EntryListScreen<Entry extends DatedEntry>({ entries, addAction, header, emptyState, getRowProps, onDelete, ...headerProps }: EntryListScreenProps<Entry>): ReactElement {
+export function EntryListScreen<Entry extends DatedEntry>({
+  entries,
+  addAction,
+  header,
+  emptyState,
+  getRowProps,
+  onDelete,
+  ...headerProps
+}: EntryListScreenProps<Entry>): ReactElement {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const rows = entries.query.isSuccess ? entries.query.data : [];
@@ -49,7 +59,11 @@ export function EntryListScreen<Entry extends DatedEntry>({ entries, addAction, 
     const isLast = !isSameMonth(entry, rows[index + 1]);
     return (
       <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
-        {isFirst && <Text role="heading" variant="heading" style={styles.month}>{formatDate(entry.localDate, 'monthYear')}</Text>}
+        {isFirst && (
+          <Text role="heading" variant="heading" style={styles.month}>
+            {formatDate(entry.localDate, 'monthYear')}
+          </Text>
+        )}
         <Divider />
         <SwipeToDelete onDelete={() => onDelete(entry)}>
           <ListRow {...getRowProps(entry)} />
@@ -81,8 +95,24 @@ export function EntryListScreen<Entry extends DatedEntry>({ entries, addAction, 
 const useStyles = createThemedStyles(({ colors, mode }) => ({
   header: { marginBottom: spacing.md },
   loneEmptyState: { marginTop: '25%' },
-  segment: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface, borderColor: mode === 'dark' ? colors.border : colors.surface, borderStartWidth: 1, borderEndWidth: 1 },
-  firstSegment: { borderTopWidth: 1, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
-  lastSegment: { borderBottomWidth: 1, borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card, paddingBottom: spacing.sm, marginBottom: spacing.md },
+  segment: {
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.surface,
+    borderColor: mode === 'dark' ? colors.border : colors.surface,
+    borderStartWidth: 1,
+    borderEndWidth: 1,
+  },
+  firstSegment: {
+    borderTopWidth: 1,
+    borderTopStartRadius: radius.card,
+    borderTopEndRadius: radius.card,
+  },
+  lastSegment: {
+    borderBottomWidth: 1,
+    borderBottomStartRadius: radius.card,
+    borderBottomEndRadius: radius.card,
+    paddingBottom: spacing.sm,
+    marginBottom: spacing.md,
+  },
   month: { paddingTop: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -17,14 +17,28 @@ interface QueryContentProps<Data> {
 }
 
 /** Renders a query's loading state, its failure with a retry, or its data. */
-export function QueryContent<Data>({ query, skeletonHeight, children }: QueryContentProps<Data>): ReactNode {
+export function QueryContent<Data>({
+  query,
+  skeletonHeight,
+  children,
+}: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.isPending) return <Skeleton height={skeletonHeight} />;
   if (query.isSuccess) return children(query.data);
   return (
     <Card role="alert" style={styles.failure}>
-      <ListRow icon={CircleAlert} tone="calories" title={t('common.loadFailedTitle')} subtitle={t('common.loadFailedMessage')} />
-      <Button label={t('common.retry')} variant="tinted" isCompact onPress={() => void query.refetch()} />
+      <ListRow
+        icon={CircleAlert}
+        tone="calories"
+        title={t('common.loadFailedTitle')}
+        subtitle={t('common.loadFailedMessage')}
+      />
+      <Button
+        label={t('common.retry')}
+        variant="tinted"
+        isCompact
+        onPress={() => void query.refetch()}
+      />
     </Card>
   );
 }

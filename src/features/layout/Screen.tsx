@@ -31,7 +31,13 @@ export function useContentPadding(hasFloatingAction: boolean): ViewStyle {
 }
 
 /** A screen whose content scrolls by itself, such as a `FlashList`. */
-export function ScreenFrame({ title, actions, floatingAction, footer, children }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({
+  title,
+  actions,
+  floatingAction,
+  footer,
+  children,
+}: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottom = insets.bottom + spacing.lg;
@@ -39,8 +45,14 @@ export function ScreenFrame({ title, actions, floatingAction, footer, children }
     <View style={styles.screen}>
       <ScreenHeader title={title} actions={actions} />
       <FadeIn style={styles.body}>{children}</FadeIn>
-      {footer && <Column gap="sm" style={[styles.footer, { paddingBottom: bottom }]}>{footer}</Column>}
-      {floatingAction && <Button icon={Plus} {...floatingAction} style={[styles.floatingAction, { bottom }]} />}
+      {footer && (
+        <Column gap="sm" style={[styles.footer, { paddingBottom: bottom }]}>
+          {footer}
+        </Column>
+      )}
+      {floatingAction && (
+        <Button icon={Plus} {...floatingAction} style={[styles.floatingAction, { bottom }]} />
+      )}
     </View>
   );
 }
@@ -51,7 +63,11 @@ export function Screen({ children, ...frameProps }: ScreenFrameProps): ReactElem
   const padding = useContentPadding(!!frameProps.floatingAction);
   return (
     <ScreenFrame {...frameProps}>
-      <KeyboardAwareScrollView bottomOffset={spacing.xxl} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, padding]}>
+      <KeyboardAwareScrollView
+        bottomOffset={spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, padding]}
+      >
         {children}
       </KeyboardAwareScrollView>
     </ScreenFrame>
@@ -63,5 +79,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  floatingAction: { position: 'absolute', end: spacing.lg, maxWidth: '90%', boxShadow: '0 8px 20px rgba(29, 78, 216, 0.35)' },
+  floatingAction: {
+    position: 'absolute',
+    end: spacing.lg,
+    maxWidth: '90%',
+    boxShadow: '0 8px 20px rgba(29, 78, 216, 0.35)',
+  },
 }));

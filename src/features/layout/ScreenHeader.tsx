@@ -23,9 +23,24 @@ export function NavigationButton({ color }: { color?: TextColor }): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (navigation.getState()?.type === 'drawer') {
-    return <IconButton icon={Menu} label={t('shell.openMenu')} color={color} onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />;
+    return (
+      <IconButton
+        icon={Menu}
+        label={t('shell.openMenu')}
+        color={color}
+        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+      />
+    );
   }
-  return <IconButton icon={ArrowLeft} label={t('common.back')} color={color} onPress={goBack} isDirectional />;
+  return (
+    <IconButton
+      icon={ArrowLeft}
+      label={t('common.back')}
+      color={color}
+      onPress={goBack}
+      isDirectional
+    />
+  );
 }
 
 export interface ScreenHeaderProps {
@@ -39,7 +54,9 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElemen
   return (
     <Row gap="xs" style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <NavigationButton />
-      <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>{title}</Text>
+      <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
       {actions}
     </Row>
   );

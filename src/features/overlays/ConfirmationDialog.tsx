@@ -28,14 +28,31 @@ export function ConfirmationDialog({ options, onAnswer }: ConfirmationDialogProp
   useBackButton(() => onAnswer(false));
   return (
     <View style={styles.backdrop}>
-      <FadeIn role="alertdialog" aria-label={options.title} aria-live="assertive" onAccessibilityEscape={() => onAnswer(false)} style={styles.dialog}>
+      <FadeIn
+        role="alertdialog"
+        aria-label={options.title}
+        aria-live="assertive"
+        onAccessibilityEscape={() => onAnswer(false)}
+        style={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">{options.title}</Text>
+          <Text role="heading" variant="title">
+            {options.title}
+          </Text>
           {!!options.message && <Text color="secondaryText">{options.message}</Text>}
           {options.details}
           <Column gap="sm" style={styles.actions}>
-            <Button label={options.confirmLabel} tone={options.isDestructive ? 'symptom' : 'primary'} onPress={() => onAnswer(true)} />
-            <Button label={options.cancelLabel ?? t('common.cancel')} variant="tinted" tone="neutral" onPress={() => onAnswer(false)} />
+            <Button
+              label={options.confirmLabel}
+              tone={options.isDestructive ? 'symptom' : 'primary'}
+              onPress={() => onAnswer(true)}
+            />
+            <Button
+              label={options.cancelLabel ?? t('common.cancel')}
+              variant="tinted"
+              tone="neutral"
+              onPress={() => onAnswer(false)}
+            />
           </Column>
         </ScrollView>
       </FadeIn>
@@ -44,8 +61,20 @@ export function ConfirmationDialog({ options, onAnswer }: ConfirmationDialogProp
 }
 
 const useStyles = createThemedStyles(({ colors, raisedSurface }) => ({
-  backdrop: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', padding: spacing.xl, backgroundColor: colors.backdrop },
-  dialog: { ...raisedSurface, width: '100%', maxWidth: 380, maxHeight: '88%', borderRadius: radius.card },
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    ...raisedSurface,
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '88%',
+    borderRadius: radius.card,
+  },
   content: { padding: spacing.xl, gap: spacing.sm },
   actions: { marginTop: spacing.md },
 }));

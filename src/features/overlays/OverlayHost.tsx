@@ -21,17 +21,20 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
 
   const [sheetControls] = useState<SheetControls>({
-    openSheet: (element) => setSheet((previous) => ({ key: (previous?.key ?? 0) + 1, element, isClosing: false })),
+    openSheet: (element) =>
+      setSheet((previous) => ({ key: (previous?.key ?? 0) + 1, element, isClosing: false })),
     closeSheet() {
       Keyboard.dismiss();
       setSheet((current) => current && { ...current, isClosing: true });
     },
   });
 
-  const [requestConfirmation] = useState<RequestConfirmation>(() => (options: PendingConfirmation['options']) => {
-    Keyboard.dismiss();
-    return new Promise<boolean>((resolve) => setConfirmation({ options, resolve }));
-  });
+  const [requestConfirmation] = useState<RequestConfirmation>(
+    () => (options: PendingConfirmation['options']) => {
+      Keyboard.dismiss();
+      return new Promise<boolean>((resolve) => setConfirmation({ options, resolve }));
+    },
+  );
 
   function answerConfirmation(isConfirmed: boolean): void {
     setConfirmation(null);
@@ -50,13 +53,21 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
             {children}
           </View>
           {sheet && (
-            <View key={sheet.key} style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]} aria-hidden={sheet.isClosing || !!confirmation}>
-              <SheetLifecycleContext value={{ isClosing: sheet.isClosing, onClosed: () => removeSheet(sheet.key) }}>
+            <View
+              key={sheet.key}
+              style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}
+              aria-hidden={sheet.isClosing || !!confirmation}
+            >
+              <SheetLifecycleContext
+                value={{ isClosing: sheet.isClosing, onClosed: () => removeSheet(sheet.key) }}
+              >
                 {sheet.element}
               </SheetLifecycleContext>
             </View>
           )}
-          {confirmation && <ConfirmationDialog options={confirmation.options} onAnswer={answerConfirmation} />}
+          {confirmation && (
+            <ConfirmationDialog options={confirmation.options} onAnswer={answerConfirmation} />
+          )}
         </SheetControlsContext>
       </ConfirmationContext>
     </ToastHost>

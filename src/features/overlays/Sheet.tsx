@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +28,13 @@ interface SheetProps {
 }
 
 /** The root of an element that is passed to `openSheet`. */
-export function Sheet({ title, footer, hasUnsavedInput, isFullHeight, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  footer,
+  hasUnsavedInput,
+  isFullHeight,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,6 +43,7 @@ export function Sheet({ title, footer, hasUnsavedInput, isFullHeight, children }
   const { closeSheet } = useSheet();
   const requestConfirmation = useConfirmation();
   const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const isClosing = lifecycle?.isClosing;
   const topInset = insets.top + spacing.md;
 
@@ -47,14 +54,25 @@ export function Sheet({ title, footer, hasUnsavedInput, isFullHeight, children }
   async function requestClose(): Promise<void> {
     const canClose =
       !hasUnsavedInput ||
-      (await requestConfirmation({ title: t('forms.discardTitle'), message: t('forms.discardMessage'), confirmLabel: t('forms.discard'), cancelLabel: t('forms.keepEditing'), isDestructive: true }));
+      (await requestConfirmation({
+        title: t('forms.discardTitle'),
+        message: t('forms.discardMessage'),
+        confirmLabel: t('forms.discard'),
+        cancelLabel: t('forms.keepEditing'),
+        isDestructive: true,
+      }));
     if (canClose) closeSheet();
   }
   useBackButton(requestClose);
 
   return (
-    <SheetChromeContext value={{ title, footer, requestClose }}>
-      <View role="dialog" aria-label={title} onAccessibilityEscape={requestClose} style={styles.container}>
+    <SheetChromeContext value={{ title, footer, requestClose, setFooterHeight }}>
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={styles.container}
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -75,9 +93,18 @@ export function Sheet({ title, footer, hasUnsavedInput, isFullHeight, children }
           onClose={lifecycle?.onClosed}
           style={styles.sheet}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" enableFooterMarginAdjustment={!!footer}>
-            <View style={[styles.content, !footer && { paddingBottom: insets.bottom + spacing.xl }]}>
-              <InputComponentContext value={BottomSheetTextInput as InputComponent}>{children}</InputComponentContext>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.content,
+                {
+                  paddingBottom: spacing.sm + (footer ? footerHeight : insets.bottom + spacing.lg),
+                },
+              ]}
+            >
+              <InputComponentContext value={BottomSheetTextInput as InputComponent}>
+                {children}
+              </InputComponentContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
@@ -89,5 +116,5 @@ export function Sheet({ title, footer, hasUnsavedInput, isFullHeight, children }
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1 },
   sheet: { borderTopStartRadius: 28, borderTopEndRadius: 28, backgroundColor: colors.surface },
-  content: { gap: spacing.lg, paddingHorizontal: 20, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: 20 },
 }));

@@ -39,11 +39,15 @@ function Toast({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): void })
   const insets = useSafeAreaInsets();
   const { message, isError, action } = toast;
   return (
-    <KeyboardStickyView style={[styles.position, { bottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }]}>
+    <KeyboardStickyView
+      style={[styles.position, { bottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }]}
+    >
       <FadeIn role="status" style={[styles.toast, isError && styles.error]}>
         <Icon icon={isError ? CircleAlert : CircleCheck} color="surface" />
         <View style={styles.message}>
-          <Text weight="semibold" color="surface">{message}</Text>
+          <Text weight="semibold" color="surface">
+            {message}
+          </Text>
         </View>
         {action && (
           <Touchable
@@ -53,7 +57,9 @@ function Toast({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): void })
               action.onPress();
             }}
           >
-            <Text weight="bold" style={styles.actionLabel}>{action.label}</Text>
+            <Text weight="bold" style={styles.actionLabel}>
+              {action.label}
+            </Text>
           </Touchable>
         )}
       </FadeIn>
@@ -64,12 +70,23 @@ function Toast({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): void })
 const useStyles = createThemedStyles(({ colors, mode }) => ({
   position: { position: 'absolute', start: spacing.lg, end: spacing.lg },
   toast: {
-    minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg,
-    borderRadius: radius.tile, backgroundColor: colors.text, boxShadow: '0 8px 24px rgba(11, 18, 32, 0.25)',
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.tile,
+    backgroundColor: colors.text,
+    boxShadow: '0 8px 24px rgba(11, 18, 32, 0.25)',
   },
   error: { backgroundColor: colors.symptom },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '45%', justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '45%',
+    justifyContent: 'center',
+  },
   // The toast inverts the theme, so its accent is that of the other mode.
   actionLabel: { color: COLORS_BY_MODE[mode === 'light' ? 'dark' : 'light'].onTints.primary },
 }));

@@ -1,4 +1,8 @@
-import { BottomSheetFooter, type BottomSheetBackdropProps, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetFooter,
+  type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,10 +20,16 @@ interface SheetChrome {
   title: string;
   footer: ReactNode;
   requestClose(): void;
+  setFooterHeight(height: number): void;
 }
 
 /** The library takes these parts as component types, so their content arrives through a context. */
-export const SheetChromeContext = createContext<SheetChrome>({ title: '', footer: null, requestClose: () => undefined });
+export const SheetChromeContext = createContext<SheetChrome>({
+  title: '',
+  footer: null,
+  requestClose: () => undefined,
+  setFooterHeight: () => undefined,
+});
 
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
   const styles = useStyles();
@@ -40,8 +50,15 @@ export function SheetHeader(): ReactElement {
     <View style={styles.header}>
       <View style={styles.handle} />
       <Row justify="space-between">
-        <Text role="heading" variant="title" numberOfLines={2}>{title}</Text>
-        <IconButton icon={X} label={t('common.close')} color="secondaryText" onPress={requestClose} />
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          color="secondaryText"
+          onPress={requestClose}
+        />
       </Row>
     </View>
   );
@@ -50,10 +67,16 @@ export function SheetHeader(): ReactElement {
 export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { footer } = use(SheetChromeContext);
+  const { footer, setFooterHeight } = use(SheetChromeContext);
   return (
     <BottomSheetFooter {...props}>
-      <Column gap="sm" style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>{footer}</Column>
+      <Column
+        gap="sm"
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+      >
+        {footer}
+      </Column>
     </BottomSheetFooter>
   );
 }
@@ -61,6 +84,12 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   header: { paddingStart: 20, paddingEnd: spacing.sm, paddingVertical: spacing.sm },
-  handle: { alignSelf: 'center', width: 40, height: 5, borderRadius: radius.pill, backgroundColor: colors.border },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
   footer: { paddingHorizontal: 20, paddingTop: spacing.md, backgroundColor: colors.surface },
 }));

@@ -18,6 +18,7 @@ export const ConfirmationContext = createContext<RequestConfirmation | null>(nul
 /** Returns a function that shows a dialog and resolves to true if the user confirms. */
 export function useConfirmation(): RequestConfirmation {
   const requestConfirmation = use(ConfirmationContext);
-  if (!requestConfirmation) throw new Error('useConfirmation requires a ConfirmationContext provider');
+  if (!requestConfirmation)
+    throw new Error('useConfirmation requires a ConfirmationContext provider');
   return requestConfirmation;
 }

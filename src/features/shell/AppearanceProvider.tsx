@@ -14,7 +14,12 @@ interface AppearanceProviderProps extends ResolvedLocale {
 }
 
 /** Provides the theme and the translations. It needs no services, so it also works when they fail. */
-export function AppearanceProvider({ language, localeTag, themeSetting, children }: AppearanceProviderProps): ReactElement {
+export function AppearanceProvider({
+  language,
+  localeTag,
+  themeSetting,
+  children,
+}: AppearanceProviderProps): ReactElement {
   const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
   const mode = themeSetting === 'system' ? systemMode : themeSetting;
   const typeface = language.usesSystemFont ? SYSTEM_TYPEFACE : MANROPE_TYPEFACE;

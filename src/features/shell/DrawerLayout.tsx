@@ -19,11 +19,22 @@ export function DrawerLayout(): ReactElement {
   const { colors } = useTheme();
   return (
     <Drawer
-      drawerContent={({ state, navigation }) => <DrawerMenu selectedName={state.routes[state.index].name} onSelect={(name) => navigation.navigate(name)} />}
-      screenLayout={({ route, children }) => <SelectedScreen name={route.name}>{children}</SelectedScreen>}
+      drawerContent={({ state, navigation }) => (
+        <DrawerMenu
+          selectedName={state.routes[state.index].name}
+          onSelect={(name) => navigation.navigate(name)}
+        />
+      )}
+      screenLayout={({ route, children }) => (
+        <SelectedScreen name={route.name}>{children}</SelectedScreen>
+      )}
       screenOptions={{
-        headerShown: false, drawerType: 'front', drawerStyle: styles.drawer, sceneStyle: styles.scene,
-        overlayColor: colors.backdrop, overlayAccessibilityLabel: t('shell.closeMenu'),
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: styles.drawer,
+        sceneStyle: styles.scene,
+        overlayColor: colors.backdrop,
+        overlayAccessibilityLabel: t('shell.closeMenu'),
       }}
     >
       <Drawer.Screen name="index" />

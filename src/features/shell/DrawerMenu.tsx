@@ -28,7 +28,9 @@ function DrawerHeader(): ReactElement {
       <HeaderGradient />
       <Tully width={72} />
       <Column gap="none" fills>
-        <Text variant="title" color="onHeader">{t('common.appName')}</Text>
+        <Text variant="title" color="onHeader">
+          {t('common.appName')}
+        </Text>
       </Column>
     </Row>
   );
@@ -42,7 +44,9 @@ export function DrawerMenu({ selectedName, onSelect }: DrawerMenuProps): ReactEl
   return (
     <View role="navigation" aria-hidden={!isOpen} style={styles.menu}>
       <DrawerHeader />
-      <ScrollView contentContainerStyle={[styles.entries, { paddingBottom: insets.bottom + spacing.md }]}>
+      <ScrollView
+        contentContainerStyle={[styles.entries, { paddingBottom: insets.bottom + spacing.md }]}
+      >
         {DRAWER_GROUPS.map((entries, groupIndex) => (
           <Fragment key={entries[0].name}>
             {groupIndex > 0 && <Divider />}
@@ -56,10 +60,18 @@ export function DrawerMenu({ selectedName, onSelect }: DrawerMenuProps): ReactEl
                     tabIndex={isOpen ? 0 : -1}
                     accessibilityState={{ selected: isSelected }}
                     onPress={() => onSelect(name)}
-                    style={({ pressed }) => [styles.entry, (isSelected || pressed) && styles.selectedEntry]}
+                    style={({ pressed }) => [
+                      styles.entry,
+                      (isSelected || pressed) && styles.selectedEntry,
+                    ]}
                   >
                     <Icon icon={icon} color={tone} />
-                    <Text weight={isSelected ? 'bold' : 'semibold'} onTint={isSelected ? 'primary' : undefined}>{t(labelKey)}</Text>
+                    <Text
+                      weight={isSelected ? 'bold' : 'semibold'}
+                      onTint={isSelected ? 'primary' : undefined}
+                    >
+                      {t(labelKey)}
+                    </Text>
                   </Pressable>
                 );
               })}
@@ -75,6 +87,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   menu: { flex: 1 },
   header: { padding: spacing.lg },
   entries: { padding: spacing.md, gap: 6 },
-  entry: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: spacing.md, borderRadius: radius.input },
+  entry: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.input,
+  },
   selectedEntry: { backgroundColor: colors.tints.primary },
 }));

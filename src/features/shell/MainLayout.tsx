@@ -9,5 +9,9 @@ export function MainLayout(): ReactElement | null {
   const { colors } = useTheme();
   // "Delete all data" removes the profile one render before the router leaves these routes.
   if (!useOptionalProfile()) return null;
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    />
+  );
 }

@@ -6,5 +6,11 @@ import { FailurePage } from './FailurePage';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
-  return <FailurePage title={t('shell.notFoundTitle')} message={t('shell.notFoundMessage')} action={{ label: t('shell.goToToday'), onPress: () => router.replace('/') }} />;
+  return (
+    <FailurePage
+      title={t('shell.notFoundTitle')}
+      message={t('shell.notFoundMessage')}
+      action={{ label: t('shell.goToToday'), onPress: () => router.replace('/') }}
+    />
+  );
 }

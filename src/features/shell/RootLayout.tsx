@@ -21,7 +21,9 @@ function RootNavigator(): ReactElement {
   return (
     <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
       <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
         <Stack.Protected guard={hasProfile}>
           <Stack.Screen name="(main)" options={{ animation: 'fade' }} />
         </Stack.Protected>

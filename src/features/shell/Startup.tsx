@@ -12,7 +12,8 @@ interface StartupProps {
   children: ReactNode;
 }
 
-type StartupState = { status: 'loading' } | { status: 'failed' } | { status: 'ready'; services: Services };
+type StartupState =
+  { status: 'loading' } | { status: 'failed' } | { status: 'ready'; services: Services };
 
 /** Loads the fonts and creates the services behind the splash screen. */
 export function Startup({ createServices, children }: StartupProps): ReactElement | null {
@@ -31,6 +32,7 @@ export function Startup({ createServices, children }: StartupProps): ReactElemen
   }, [createServices, state.status]);
 
   if (state.status === 'loading' || !(areFontsLoaded || fontError)) return null;
-  if (state.status === 'failed') return <StartupFailureScreen onRetry={() => setState({ status: 'loading' })} />;
+  if (state.status === 'failed')
+    return <StartupFailureScreen onRetry={() => setState({ status: 'loading' })} />;
   return <ServicesContext value={state.services}>{children}</ServicesContext>;
 }

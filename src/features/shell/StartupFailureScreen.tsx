@@ -14,7 +14,13 @@ interface StartupFailureProps {
 
 function StartupFailureMessage({ onRetry }: StartupFailureProps): ReactElement {
   const { t } = useTranslation();
-  return <FailurePage title={t('shell.startupFailedTitle')} message={t('shell.startupFailedMessage')} action={{ label: t('common.retry'), onPress: onRetry }} />;
+  return (
+    <FailurePage
+      title={t('shell.startupFailedTitle')}
+      message={t('shell.startupFailedMessage')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
 }
 
 /** Uses the phone's language and theme, because the user's settings could not be read. */

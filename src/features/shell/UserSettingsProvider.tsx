@@ -17,27 +17,48 @@ import { StartupFailureScreen } from './StartupFailureScreen';
 /** Loads the profile and the preferences, then provides the language, theme and formats they set. */
 export function UserSettingsProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { locale } = useServices();
-  const profileQuery = useDatabaseQuery({ key: ['profile'], tables: ['profiles'], load: getProfile });
+  const profileQuery = useDatabaseQuery({
+    key: ['profile'],
+    tables: ['profiles'],
+    load: getProfile,
+  });
   const preferencesQuery = usePreferencesQuery();
   const { data: profile } = profileQuery;
   const { data: preferences } = preferencesQuery;
 
   if (profile === undefined || preferences === undefined) {
     if (!profileQuery.isError && !preferencesQuery.isError) return null;
-    return <StartupFailureScreen onRetry={() => void Promise.all([profileQuery.refetch(), preferencesQuery.refetch()])} />;
+    return (
+      <StartupFailureScreen
+        onRetry={() => void Promise.all([profileQuery.refetch(), preferencesQuery.refetch()])}
+      />
+    );
   }
 
-  const { language, localeTag } = resolveLocale(profile?.language ?? preferences.onboardingLanguage, locale.getPhoneLocale().languageTags);
+  const { language, localeTag } = resolveLocale(
+    profile?.language ?? preferences.onboardingLanguage,
+    locale.getPhoneLocale().languageTags,
+  );
   return (
     <ProfileContext value={profile}>
-      <AppearanceProvider language={language} localeTag={localeTag} themeSetting={preferences.theme}>
+      <AppearanceProvider
+        language={language}
+        localeTag={localeTag}
+        themeSetting={preferences.theme}
+      >
         <FormattersProvider localeTag={localeTag}>{children}</FormattersProvider>
       </AppearanceProvider>
     </ProfileContext>
   );
 }
 
-function FormattersProvider({ localeTag, children }: { localeTag: string; children: ReactNode }): ReactElement {
+function FormattersProvider({
+  localeTag,
+  children,
+}: {
+  localeTag: string;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const { uses24HourClock, firstWeekdayIndex } = useServices().locale.getPhoneLocale();
   const units = useOptionalProfile()?.units ?? 'kg';

@@ -15,9 +15,19 @@ export const DRAWER_GROUPS = [
   [{ name: 'index', labelKey: 'shell.screens.today', icon: House, tone: 'primary' }],
   [
     { name: 'doses', labelKey: 'shell.screens.doses', icon: METRIC_ICONS.injection, tone: 'dose' },
-    { name: 'weight', labelKey: 'shell.screens.weight', icon: METRIC_ICONS.weight, tone: 'primary' },
+    {
+      name: 'weight',
+      labelKey: 'shell.screens.weight',
+      icon: METRIC_ICONS.weight,
+      tone: 'primary',
+    },
     { name: 'meals', labelKey: 'shell.screens.meals', icon: METRIC_ICONS.meal, tone: 'protein' },
-    { name: 'symptoms', labelKey: 'shell.screens.symptoms', icon: METRIC_ICONS.symptom, tone: 'symptom' },
+    {
+      name: 'symptoms',
+      labelKey: 'shell.screens.symptoms',
+      icon: METRIC_ICONS.symptom,
+      tone: 'symptom',
+    },
   ],
   [
     { name: 'insights', labelKey: 'shell.screens.insights', icon: Sparkles, tone: 'neutral' },

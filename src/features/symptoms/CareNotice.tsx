@@ -12,9 +12,20 @@ const URGENT_SIGNS = ['pain', 'allergy', 'fluids', 'gallbladder', 'overdose'] as
 export function CareNotice(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Notice tone="calories" icon={HeartHandshake} title={t('symptoms.care.title')} message={t('symptoms.care.message')} isAlert>
-      <Text variant="caption" weight="bold">{t('symptoms.care.urgentTitle')}</Text>
-      <BulletList variant="caption" items={URGENT_SIGNS.map((sign) => t(`symptoms.care.signs.${sign}`))} />
+    <Notice
+      tone="calories"
+      icon={HeartHandshake}
+      title={t('symptoms.care.title')}
+      message={t('symptoms.care.message')}
+      isAlert
+    >
+      <Text variant="caption" weight="bold">
+        {t('symptoms.care.urgentTitle')}
+      </Text>
+      <BulletList
+        variant="caption"
+        items={URGENT_SIGNS.map((sign) => t(`symptoms.care.signs.${sign}`))}
+      />
     </Notice>
   );
 }

@@ -27,11 +27,18 @@ export function SymptomSheet({ entry }: { entry?: SymptomEntry }): ReactElement 
   const { saveEntry, deleteEntry } = useSymptomMutations();
   const { createChoiceSchema, timestampSchema, notesSchema } = useFieldSchemas();
   const form = useSchemaForm(
-    z.object({ type: createChoiceSchema(SYMPTOM_TYPES), severity: createChoiceSchema<number>(SEVERITY_LEVELS), timestamp: timestampSchema, notes: notesSchema }),
+    z.object({
+      type: createChoiceSchema(SYMPTOM_TYPES),
+      severity: createChoiceSchema<number>(SEVERITY_LEVELS),
+      timestamp: timestampSchema,
+      notes: notesSchema,
+    }),
     {
       type: entry?.type,
       severity: entry?.severity,
-      timestamp: entry ? { instant: entry.at, localDate: entry.localDate } : toTimestamp(clock.getNow()),
+      timestamp: entry
+        ? { instant: entry.at, localDate: entry.localDate }
+        : toTimestamp(clock.getNow()),
       notes: entry?.notes ?? '',
     },
   );
@@ -43,11 +50,30 @@ export function SymptomSheet({ entry }: { entry?: SymptomEntry }): ReactElement 
       title={t(entry ? 'symptoms.editTitle' : 'symptoms.add')}
       form={form}
       saveLabel={t('symptoms.save')}
-      onSave={({ timestamp, ...values }) => saveEntry({ id: entry?.id ?? createId(), at: timestamp.instant, localDate: timestamp.localDate, ...values }, entry)}
+      onSave={({ timestamp, ...values }) =>
+        saveEntry(
+          {
+            id: entry?.id ?? createId(),
+            at: timestamp.instant,
+            localDate: timestamp.localDate,
+            ...values,
+          },
+          entry,
+        )
+      }
       onDelete={entry && (() => deleteEntry(entry))}
     >
-      <FormChipField control={control} name="type" label={t('symptoms.typeLabel')} options={SYMPTOM_TYPES.map((value) => ({ value, label: t(`symptoms.types.${value}`) }))} />
-      {type === 'food_noise' && <Text variant="caption" color="secondaryText">{t('symptoms.foodNoiseHint')}</Text>}
+      <FormChipField
+        control={control}
+        name="type"
+        label={t('symptoms.typeLabel')}
+        options={SYMPTOM_TYPES.map((value) => ({ value, label: t(`symptoms.types.${value}`) }))}
+      />
+      {type === 'food_noise' && (
+        <Text variant="caption" color="secondaryText">
+          {t('symptoms.foodNoiseHint')}
+        </Text>
+      )}
       <Column gap="xs">
         <FormChipField
           control={control}
@@ -58,15 +84,22 @@ export function SymptomSheet({ entry }: { entry?: SymptomEntry }): ReactElement 
           options={SEVERITY_LEVELS.map((value) => ({
             value,
             label: formatNumber(value),
-            accessibilityLabel: t('symptoms.severityValue', { level: formatNumber(value), name: getSeverityName(t, value) }),
+            accessibilityLabel: t('symptoms.severityValue', {
+              level: formatNumber(value),
+              name: getSeverityName(t, value),
+            }),
           }))}
         />
         <Row aria-hidden justify="space-between">
-          <Text variant="caption" color="secondaryText">{t('symptoms.severities.1')}</Text>
-          <Text variant="caption" color="secondaryText">{t('symptoms.severities.5')}</Text>
+          <Text variant="caption" color="secondaryText">
+            {t('symptoms.severities.1')}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {t('symptoms.severities.5')}
+          </Text>
         </Row>
       </Column>
-      {needsCarePrompt({ type, severity }) && <CareNotice />}
+      {type && severity !== undefined && needsCarePrompt({ type, severity }) && <CareNotice />}
       <FormTimestampField control={control} name="timestamp" />
       <FormNotesField control={control} name="notes" />
     </FormSheet>

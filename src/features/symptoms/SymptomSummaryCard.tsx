@@ -15,17 +15,28 @@ export function SymptomSummaryCard({ dayCounts }: { dayCounts: SymptomDayCount[]
   const { t } = useTranslation();
   return (
     <Card>
-      <Text role="heading" variant="heading">{t('symptoms.summaryTitle')}</Text>
+      <Text role="heading" variant="heading">
+        {t('symptoms.summaryTitle')}
+      </Text>
       {dayCounts.slice(0, MAX_ROW_COUNT).map(({ type, dayCount }) => {
         const label = t(`symptoms.types.${type}`);
         const valueText = t('symptoms.dayCount', { count: dayCount });
         return (
           <Column key={type} gap="xs">
             <Row aria-hidden justify="space-between">
-              <Text variant="caption" color="secondaryText">{label}</Text>
-              <Text variant="caption" weight="bold">{valueText}</Text>
+              <Text variant="caption" color="secondaryText">
+                {label}
+              </Text>
+              <Text variant="caption" weight="bold">
+                {valueText}
+              </Text>
             </Row>
-            <ProgressBar tone="symptom" ratio={dayCount / SUMMARY_DAY_COUNT} label={label} valueText={valueText} />
+            <ProgressBar
+              tone="symptom"
+              ratio={dayCount / SUMMARY_DAY_COUNT}
+              label={label}
+              valueText={valueText}
+            />
           </Column>
         );
       })}

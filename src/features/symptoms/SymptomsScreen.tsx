@@ -22,8 +22,14 @@ export function SymptomsScreen(): ReactElement {
   const { deleteEntry } = useSymptomMutations();
   const entries = useRecentSymptoms();
   const { data: dayCounts = [] } = useSymptomSummaryQuery();
-  const needsCare = entries.query.data?.some((entry) => entry.localDate === today && needsCarePrompt(entry));
-  const addAction = { label: t('symptoms.add'), icon: Plus, onPress: () => openSheet(<SymptomSheet />) };
+  const needsCare = entries.query.data?.some(
+    (entry) => entry.localDate === today && needsCarePrompt(entry),
+  );
+  const addAction = {
+    label: t('symptoms.add'),
+    icon: Plus,
+    onPress: () => openSheet(<SymptomSheet />),
+  };
 
   return (
     <EntryListScreen
@@ -38,12 +44,23 @@ export function SymptomsScreen(): ReactElement {
           </>
         )
       }
-      emptyState={<EmptyState title={t('symptoms.emptyTitle')} message={t('symptoms.emptyMessage')} action={addAction} />}
+      emptyState={
+        <EmptyState
+          title={t('symptoms.emptyTitle')}
+          message={t('symptoms.emptyMessage')}
+          action={addAction}
+        />
+      }
       getRowProps={(entry) => ({
         title: t(`symptoms.types.${entry.type}`),
         subtitle: formatDayAndTime({ instant: entry.at, localDate: entry.localDate }),
         note: entry.notes,
-        trailing: <Tag label={getSeverityName(t, entry.severity)} tone={entry.severity >= 3 ? 'symptom' : 'neutral'} />,
+        trailing: (
+          <Tag
+            label={getSeverityName(t, entry.severity)}
+            tone={entry.severity >= 3 ? 'symptom' : 'neutral'}
+          />
+        ),
         onPress: () => openSheet(<SymptomSheet entry={entry} />),
       })}
       onDelete={deleteEntry}

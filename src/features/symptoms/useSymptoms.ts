@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { SymptomEntry } from '@/core/entities';
 import { getRangeEndingOn } from '@/core/localDate';
-import { countSymptomDays, deleteSymptom, listRecentSymptoms, saveSymptom, type SymptomDayCount } from '@/db/repositories/symptomRepository';
+import {
+  countSymptomDays,
+  deleteSymptom,
+  listRecentSymptoms,
+  saveSymptom,
+  type SymptomDayCount,
+} from '@/db/repositories/symptomRepository';
 import { useToday } from '@/features/data/clock';
 import { useDatabaseQuery } from '@/features/data/useDatabaseQuery';
 import { useEntryMutations, type EntryMutations } from '@/features/data/useEntryMutations';
@@ -17,7 +23,11 @@ export function useRecentSymptoms(): RecentEntries<SymptomEntry> {
 
 export function useSymptomSummaryQuery(): UseQueryResult<SymptomDayCount[]> {
   const range = getRangeEndingOn(useToday(), SUMMARY_DAY_COUNT);
-  return useDatabaseQuery({ key: ['symptomSummary', range], tables: ['symptoms'], load: (database) => countSymptomDays(database, range) });
+  return useDatabaseQuery({
+    key: ['symptomSummary', range],
+    tables: ['symptoms'],
+    load: (database) => countSymptomDays(database, range),
+  });
 }
 
 export function useSymptomMutations(): EntryMutations<SymptomEntry> {

@@ -11,7 +11,9 @@ export function createDeviceAppState(): AppState {
   return {
     getStatus: () => toAppStatus(NativeAppState.currentState),
     subscribe(listener) {
-      const subscription = NativeAppState.addEventListener('change', (status) => listener(toAppStatus(status)));
+      const subscription = NativeAppState.addEventListener('change', (status) =>
+        listener(toAppStatus(status)),
+      );
       return () => subscription.remove();
     },
   };

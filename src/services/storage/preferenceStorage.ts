@@ -8,7 +8,10 @@ export async function readPreferences(storage: KeyValueStorage): Promise<Prefere
   return preferencesSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
 }
 
-export async function writePreferences(storage: KeyValueStorage, changes: Partial<Preferences>): Promise<Preferences> {
+export async function writePreferences(
+  storage: KeyValueStorage,
+  changes: Partial<Preferences>,
+): Promise<Preferences> {
   const preferences = { ...(await readPreferences(storage)), ...changes };
   await storage.setItem(STORAGE_KEY, JSON.stringify(preferences));
   return preferences;

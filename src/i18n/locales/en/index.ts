@@ -31,4 +31,37 @@ import water from './water.json';
 import weight from './weight.json';
 import widget from './widget.json';
 
-export default { common, units, forms, shell, onboarding, today, symptoms, water, profile, settings, doses, vial, medication, reminders, weight, health, meals, foods, achievements, pro, scanner, recipes, coach, insights, backup, importer, reports, photos, lock, widget, privacy, native };
+export default {
+  common,
+  units,
+  forms,
+  shell,
+  onboarding,
+  today,
+  symptoms,
+  water,
+  profile,
+  settings,
+  doses,
+  vial,
+  medication,
+  reminders,
+  weight,
+  health,
+  meals,
+  foods,
+  achievements,
+  pro,
+  scanner,
+  recipes,
+  coach,
+  insights,
+  backup,
+  importer,
+  reports,
+  photos,
+  lock,
+  widget,
+  privacy,
+  native,
+};

@@ -1,0 +1,11 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/registerApp';
+
+import { createDevServices } from './createDevServices';
+import { DevPanelHost } from './panel/DevPanelHost';
+
+registerApp(createDevServices, DevPanelHost);
+if (process.env.EXPO_OS === 'android') {
+  require('@/services/widget/registerWidgetTask').registerWidgetTask();
+}
