@@ -20,3 +20,6 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
   __esModule: true,
   default: () => undefined,
 }));
+
+// Reanimated's mock does not mark worklets, so the real component logs an error for each row.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({ __esModule: true, default: ({ children }) => children }));

@@ -1,3 +1,4 @@
+import { logError } from '@/services/logError';
 import {
   QueryCache,
   QueryClient,
@@ -17,7 +18,7 @@ declare module '@tanstack/react-query' {
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
-    queryCache: new QueryCache({ onError: (error) => console.warn(error) }),
+    queryCache: new QueryCache({ onError: logError }),
     defaultOptions: {
       // The data is local: it is available offline and goes stale only when a table is written.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },

@@ -1,3 +1,4 @@
+import { logError } from '@/services/logError';
 import { useTranslation } from 'react-i18next';
 
 import { toLocalDate, type LocalDate } from '@/core/localDate';
@@ -17,7 +18,7 @@ export function useWrite(): (operation: WriteOperation) => Promise<boolean> {
       await operation(database, toLocalDate(clock.getNow()));
       return true;
     } catch (error) {
-      console.warn(error);
+      logError(error);
       showToast({ message: t('common.saveFailed'), isError: true });
       return false;
     }

@@ -1,3 +1,4 @@
+import { logError } from '@/services/logError';
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
@@ -25,7 +26,7 @@ export function Startup({ createServices, children }: StartupProps): ReactElemen
     createServices().then(
       (services) => setState({ status: 'ready', services }),
       (error: unknown) => {
-        console.warn(error);
+        logError(error);
         setState({ status: 'failed' });
       },
     );
