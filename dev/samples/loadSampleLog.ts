@@ -1,6 +1,5 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-
 import type { Database } from '@/db/database';
+import { insertRows } from '@/db/insertRows';
 import * as schema from '@/db/schema';
 
 import { generateSampleLog } from './generateSampleLog';
@@ -14,20 +13,9 @@ const PERSONAS = {
   two_years: TWO_YEARS,
   twenty_years: TWENTY_YEARS,
 };
-const ROWS_PER_INSERT = 500;
 
 export type SampleLogName = keyof typeof PERSONAS;
 export const SAMPLE_LOG_NAMES = Object.keys(PERSONAS) as SampleLogName[];
-
-async function insertRows<Table extends SQLiteTable>(
-  transaction: Database,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await transaction.insert(table).values(rows.slice(start, start + ROWS_PER_INSERT));
-  }
-}
 
 /** Replaces every row of `database` with the sample log, whose last day is that of `now`. */
 export function loadSampleLog(database: Database, name: SampleLogName, now: Date): Promise<void> {
