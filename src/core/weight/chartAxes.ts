@@ -2,7 +2,7 @@ import { addDays, countDaysBetween, isInRange, type DateRange, type LocalDate } 
 import { removeFloatError, type NumberRange } from '../numbers';
 
 const MAX_TICK_COUNT = 4;
-const WEIGHT_STEPS = [1, 2, 4, 5, 10, 20, 25, 50, 100, 200];
+const WEIGHT_STEPS = [1, 2, 4, 5, 10, 20, 25, 50, 100, 200, 250];
 /** Keeps the daily fluctuation of a flat log from filling the chart's height. */
 const MIN_WEIGHT_SPAN = 3;
 const WEIGHT_MARGIN_RATIO = 0.1;
