@@ -1,11 +1,6 @@
-import type { Database } from '@/db/database';
-import type { HealthStore } from '@/services/healthStore/healthStore';
-import type { KeyValueStorage } from '@/services/storage/storage';
+import type { Services } from '@/services/services';
 
-export interface SyncServices {
-  database: Database;
-  healthStore: HealthStore;
-  keyValueStorage: KeyValueStorage;
-  clock: { getNow(): Date };
-  createId(): string;
-}
+export type SyncServices = Pick<
+  Services,
+  'database' | 'healthStore' | 'keyValueStorage' | 'clock' | 'createId'
+>;

@@ -1,13 +1,23 @@
 import { createFakeHealthStore, type FakeHealthStore } from '@dev/fakes/createFakeHealthStore';
-import { createFakeStorage } from '@dev/fakes/createFakeStorage';
+import { createMemoryStorage } from '@dev/fakes/createMemoryStorage';
 import { openNodeDatabase } from '@dev/node/openNodeDatabase';
-import { buildProfile, buildWeight, createTestId, TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
+import {
+  buildProfile,
+  buildWeight,
+  createTestId,
+  TEST_NOW,
+  TEST_TODAY,
+} from '@dev/testing/builders';
 import { buildHealthRecord } from '@dev/testing/weightBuilders';
 import type { WeightEntry } from '@/core/entities';
 import { ALL_DATES, MS_PER_HOUR } from '@/core/localDate';
 import { calculateCalorieGoal } from '@/core/profile/targets';
-import type { Database } from '@/db/database';
-import { deleteAllRecords, getBackupData, replaceAllRecords } from '@/db/repositories/backupRepository';
+import type { ObservableDatabase } from '@/db/database';
+import {
+  deleteAllRecords,
+  getBackupData,
+  replaceAllRecords,
+} from '@/db/repositories/backupRepository';
 import { getProfile } from '@/db/repositories/profileRepository';
 import { deleteWeight, listWeights, saveWeight } from '@/db/repositories/weightRepository';
 import { profiles } from '@/db/schema';
@@ -19,7 +29,7 @@ const PROFILE = buildProfile({ healthSyncIn: true, healthSyncOut: true });
 const RECORD = buildHealthRecord({ externalId: 'scale', weightKg: 88 });
 const LATER_RECORD = buildHealthRecord({ externalId: 'later', measuredAt: NOW, weightKg: 87 });
 
-let database: Database;
+let database: ObservableDatabase;
 let healthStore: FakeHealthStore;
 let runSync: () => Promise<SyncResult>;
 
@@ -48,9 +58,10 @@ beforeEach(async () => {
   database = await openNodeDatabase();
   healthStore = createFakeHealthStore();
   await database.insert(profiles).values(PROFILE);
-  const keyValueStorage = createFakeStorage();
+  const keyValueStorage = createMemoryStorage();
   const clock = { getNow: () => NOW };
-  runSync = () => syncHealthStore({ database, healthStore, keyValueStorage, clock, createId: createTestId });
+  runSync = () =>
+    syncHealthStore({ database, healthStore, keyValueStorage, clock, createId: createTestId });
 });
 
 describe('reading', () => {
@@ -65,7 +76,9 @@ describe('reading', () => {
   });
 
   test('older weigh-ins arrive once the history permission is granted', async () => {
-    healthStore.saveRecords([buildHealthRecord({ measuredAt: new Date('2026-05-01'), weightKg: 99 })]);
+    healthStore.saveRecords([
+      buildHealthRecord({ measuredAt: new Date('2026-05-01'), weightKg: 99 }),
+    ]);
     healthStore.control.setMode('history_refused');
     await importRecord();
     healthStore.control.setMode('granted');
@@ -75,7 +88,9 @@ describe('reading', () => {
 
   test('an import recomputes the calorie goal', async () => {
     await importRecord();
-    expect((await getProfile(database))?.calorieGoal).toBe(calculateCalorieGoal(PROFILE, 88, TEST_TODAY));
+    expect((await getProfile(database))?.calorieGoal).toBe(
+      calculateCalorieGoal(PROFILE, 88, TEST_TODAY),
+    );
   });
 
   test('a later sync reads only the changes', async () => {
@@ -122,7 +137,12 @@ describe('reading', () => {
 
   test('a measurement that another phone imported under another id is not duplicated', async () => {
     const date = RECORD.measuredAt.toISOString();
-    const entry = buildWeight({ date, weightKg: 88.0001, source: 'health', externalId: 'old-phone' });
+    const entry = buildWeight({
+      date,
+      weightKg: 88.0001,
+      source: 'health',
+      externalId: 'old-phone',
+    });
     await saveWeight(database, entry, TEST_TODAY);
     expect(await importRecord()).toEqual(entry);
   });
@@ -133,7 +153,10 @@ describe('writing', () => {
     await exportWeighIn(90);
     await exportWeighIn(89);
     await runSync();
-    expect([await listLoggedKg(), listWrittenKg()]).toEqual([[90, 89], [90, 89]]);
+    expect([await listLoggedKg(), listWrittenKg()]).toEqual([
+      [90, 89],
+      [90, 89],
+    ]);
   });
 
   test('an imported weigh-in is not written back', async () => {

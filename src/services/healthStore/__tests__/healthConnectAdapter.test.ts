@@ -23,17 +23,30 @@ const NOW = new Date(TEST_NOW);
 
 type WeightResult = library.RecordResult<'Weight'> & { recordType: 'Weight' };
 
-function buildResult(id: string, time = '2027-01-09T07:00:00Z', dataOrigin = 'com.scale'): WeightResult {
+function buildResult(
+  id: string,
+  time = '2027-01-09T07:00:00Z',
+  dataOrigin = 'com.scale',
+): WeightResult {
   return {
     recordType: 'Weight',
     time,
     zoneOffset: { id: '+01:00', totalSeconds: 3600 },
     metadata: { id, dataOrigin },
-    weight: { inKilograms: 88, inPounds: 194, inGrams: 88e3, inMilligrams: 88e6, inMicrograms: 88e9, inOunces: 3104 },
+    weight: {
+      inKilograms: 88,
+      inPounds: 194,
+      inGrams: 88e3,
+      inMilligrams: 88e6,
+      inMicrograms: 88e9,
+      inOunces: 3104,
+    },
   };
 }
 
-function buildChangesPage(overrides: Partial<library.GetChangesResults>): library.GetChangesResults {
+function buildChangesPage(
+  overrides: Partial<library.GetChangesResults>,
+): library.GetChangesResults {
   return {
     upsertionChanges: [],
     deletionChanges: [],
@@ -73,12 +86,17 @@ test('a granted read does not count as a granted write', async () => {
 });
 
 test('regression 23: the history follows page tokens until one is empty', async () => {
-  const results = Array.from({ length: 1200 }, (_, index) => buildResult(`id-${index}`, '2025-03-01T07:00:00Z'));
+  const results = Array.from({ length: 1200 }, (_, index) =>
+    buildResult(`id-${index}`, '2025-03-01T07:00:00Z'),
+  );
   readRecords
     .mockResolvedValueOnce({ records: results.slice(0, 1000), pageToken: 'page-2' })
     .mockResolvedValueOnce({ records: results.slice(1000), pageToken: '' });
   const history = await adapter.readHistory(NOW);
-  expect(readRecords.mock.calls.map(([, options]) => options.pageToken)).toEqual([undefined, 'page-2']);
+  expect(readRecords.mock.calls.map(([, options]) => options.pageToken)).toEqual([
+    undefined,
+    'page-2',
+  ]);
   expect(history.records).toHaveLength(1200);
   expect(history.isLimited).toBe(false);
 });
@@ -103,7 +121,12 @@ test('regression 22: the records of this app are excluded from a read', async ()
     records: [buildResult('own', undefined, 'app.andante'), buildResult('scale')],
   });
   expect((await adapter.readHistory(NOW)).records).toEqual([
-    { externalId: 'scale', measuredAt: new Date('2027-01-09T07:00:00Z'), weightKg: 88, utcOffsetSeconds: 3600 },
+    {
+      externalId: 'scale',
+      measuredAt: new Date('2027-01-09T07:00:00Z'),
+      weightKg: 88,
+      utcOffsetSeconds: 3600,
+    },
   ]);
 });
 
@@ -111,7 +134,9 @@ test('a deletion on a later page of changes cancels an earlier upsert', async ()
   const upsertionChanges = [{ record: buildResult('kept') }, { record: buildResult('deleted') }];
   getChanges
     .mockResolvedValueOnce(buildChangesPage({ upsertionChanges, hasMore: true }))
-    .mockResolvedValueOnce(buildChangesPage({ deletionChanges: [{ recordId: 'deleted' }], nextChangesToken: 'last' }));
+    .mockResolvedValueOnce(
+      buildChangesPage({ deletionChanges: [{ recordId: 'deleted' }], nextChangesToken: 'last' }),
+    );
   expect(await adapter.readChanges('first')).toMatchObject({
     records: [{ externalId: 'kept' }],
     deletedIds: ['deleted'],

@@ -17,7 +17,9 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   saveQuantitySample: jest.fn(),
 }));
 
-const mocks = jest.requireMock<Record<keyof typeof library, jest.Mock>>('@kingstinct/react-native-healthkit');
+const mocks = jest.requireMock<Record<keyof typeof library, jest.Mock>>(
+  '@kingstinct/react-native-healthkit',
+);
 const BODY_MASS = 'HKQuantityTypeIdentifierBodyMass';
 const NOW = new Date(TEST_NOW);
 const WEIGHT = { id: 'entry', date: TEST_NOW, weightKg: 85.457 };
@@ -53,7 +55,10 @@ test.each([
 
 test('regression 23: the history is queried in kilograms and without a limit', async () => {
   await adapter.readHistory(NOW);
-  expect(mocks.queryQuantitySamplesWithAnchor).toHaveBeenCalledWith(BODY_MASS, { limit: 0, unit: 'kg' });
+  expect(mocks.queryQuantitySamplesWithAnchor).toHaveBeenCalledWith(BODY_MASS, {
+    limit: 0,
+    unit: 'kg',
+  });
 });
 
 test('an earliest authorized date marks the history as limited', async () => {
