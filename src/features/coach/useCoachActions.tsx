@@ -1,0 +1,32 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { CoachAction } from '@/core/coach/situation';
+import { Sheet } from '@/features/overlays/Sheet';
+import { useSheet } from '@/features/overlays/useSheet';
+import { CareNotice } from '@/features/symptoms/CareNotice';
+import { SymptomSheet } from '@/features/symptoms/SymptomSheet';
+
+export function useCoachActions(): Record<CoachAction, () => void> {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { openSheet } = useSheet();
+  return {
+    logDose: () => router.navigate('/doses'),
+    logMeal: () => router.navigate('/meals'),
+    logSymptom: () => openSheet(<SymptomSheet />),
+    logWater: () => router.navigate('/'),
+    logWeight: () => router.navigate('/weight'),
+    openAchievements: () => router.navigate('/achievements'),
+    openBackup: () => router.navigate('/data'),
+    openInsights: () => router.navigate('/insights'),
+    openRecipes: () => router.navigate('/recipes'),
+    openWeight: () => router.navigate('/weight'),
+    showUrgentSigns: () =>
+      openSheet(
+        <Sheet title={t('coach.actions.showUrgentSigns')}>
+          <CareNotice />
+        </Sheet>,
+      ),
+  };
+}
