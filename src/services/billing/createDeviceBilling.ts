@@ -1,5 +1,6 @@
 import { requireOptionalNativeModule, type NativeModule } from 'expo';
 
+import { logError } from '../logError';
 import type { Billing, BillingFailure, PurchaseResult, RestoreResult } from './billing';
 
 /** The identifier of the auto-renewable subscription in App Store Connect. */
@@ -26,7 +27,7 @@ async function callStore<Result>(
   try {
     return await operation(store);
   } catch (error) {
-    console.warn('StoreKit request failed', error);
+    logError(error);
     return { status: 'unreachable' };
   }
 }
