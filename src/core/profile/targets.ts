@@ -1,6 +1,7 @@
 import type { ActivityLevel, Profile, Program, Sex } from '../entities';
+import { LIMITS } from '../limits';
 import type { LocalDate } from '../localDate';
-import { removeFloatError } from '../numbers';
+import { removeFloatError, type NumberRange } from '../numbers';
 
 export const CALORIE_FLOORS: Record<Sex, number> = { f: 1200, m: 1500 };
 export const PROGRAM_DEFICITS: Record<Program, number> = {
@@ -24,8 +25,16 @@ export type CalorieInputs = Pick<
   'sex' | 'birthYear' | 'heightCm' | 'activity' | 'program'
 >;
 
+function getYear(localDate: LocalDate): number {
+  return Number(localDate.slice(0, 4));
+}
+
 export function calculateAgeYears(birthYear: number, today: LocalDate): number {
-  return Number(today.slice(0, 4)) - birthYear;
+  return getYear(today) - birthYear;
+}
+
+export function getBirthYearRange(today: LocalDate): NumberRange {
+  return { min: getYear(today) - LIMITS.ageYears.max, max: getYear(today) - LIMITS.ageYears.min };
 }
 
 /** Mifflin-St Jeor resting energy times the activity factor, less the deficit, at least the floor. */
