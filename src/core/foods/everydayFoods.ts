@@ -1,6 +1,6 @@
 import type { ServingNutrition } from '../meals/nutrition';
-import { roundToDecimals } from '../numbers';
 import { EVERYDAY_FOOD_TABLE, type Portion } from './everydayFoodTable';
+import { scaleToAmount } from './foodDraft';
 
 export type EverydayFoodKey = keyof typeof EVERYDAY_FOOD_TABLE;
 
@@ -19,8 +19,10 @@ function buildEverydayFood(key: EverydayFoodKey): EverydayFood {
     catalogId: `usda:${foodCode}`,
     portion,
     portionG,
-    kcalPerServing: roundToDecimals((kcalPer100G * portionG) / 100, 0),
-    proteinGPerServing: roundToDecimals((proteinGPer100G * portionG) / 100, 1),
+    ...scaleToAmount(
+      { kcalPerServing: kcalPer100G, proteinGPerServing: proteinGPer100G },
+      portionG,
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { getTableName, sql, type SQL } from 'drizzle-orm';
 
 import { countStreakDays, findCurrentStreak } from '@/core/achievements/streak';
 import { addDays, getRangeEndingOn, type DateRange, type LocalDate } from '@/core/localDate';
@@ -8,6 +8,7 @@ import type { Database } from '../database';
 import { doses, meals, photos, symptoms, victories, water, weights } from '../schema';
 
 const ENTRY_TABLES = [doses, weights, meals, water, symptoms, photos, victories];
+export const ENTRY_TABLE_NAMES = ENTRY_TABLES.map((table) => getTableName(table));
 const INITIAL_WINDOW_DAY_COUNT = 64;
 const WINDOW_GROWTH_FACTOR = 4;
 

@@ -1,11 +1,9 @@
-import type { DailyNutrition } from '@/core/dailyTotals';
-import type { MealEntry } from '@/core/entities';
+import type { Food, MealEntry } from '@/core/entities';
+import { buildSearchIndex, type SearchIndex } from '@/core/foods/foodSearch';
 import { getRangeEndingOn, type LocalDate } from '@/core/localDate';
-import { getMuscleGaugeRange } from '@/core/meals/muscleGauge';
-import type { FrequentFood } from '@/core/meals/repeatMeal';
+import type { FrequentFood } from '@/core/meals/newMeal';
 import type { Database } from '@/db/database';
-import { listDailyNutrition } from '@/db/repositories/dailyTotalsRepository';
-import { listFrequentFoods } from '@/db/repositories/foodRepository';
+import { listFoods, listFrequentFoods } from '@/db/repositories/foodRepository';
 import { findLastMealOfFood, listMeals } from '@/db/repositories/mealRepository';
 
 const FREQUENT_FOOD_COUNT = 8;
@@ -35,10 +33,14 @@ export async function loadFrequentFoods(database: Database): Promise<FrequentFoo
   );
 }
 
-/** Covers today's totals and the days of the muscle gauge. */
-export function loadRecentNutrition(
-  database: Database,
-  today: LocalDate,
-): Promise<DailyNutrition[]> {
-  return listDailyNutrition(database, getMuscleGaugeRange(today));
+export interface FoodChoices {
+  frequentFoods: FrequentFood[];
+  ownFoodIndex: SearchIndex<Food>;
+}
+
+export async function loadFoodChoices(database: Database): Promise<FoodChoices> {
+  return {
+    frequentFoods: await loadFrequentFoods(database),
+    ownFoodIndex: buildSearchIndex(await listFoods(database)),
+  };
 }
