@@ -21,8 +21,10 @@ export interface Recipe {
   tags: RecipeTag[];
 }
 
+/** Every recipe has at least this much protein. */
+export const MIN_RECIPE_PROTEIN_G = 20;
 /** A quick recipe takes less than this. */
-export const QUICK_LIMIT_MINUTES = 15;
+const QUICK_LIMIT_MINUTES = 15;
 const MAX_GENTLE_FAT_G = 10;
 
 function sumNutrient(

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import Crown from 'lucide-react-native/icons/crown';
+import Gem from 'lucide-react-native/icons/gem';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function ProSection(): ReactElement {
       {({ isPro }) => (
         <ListCard title={t('shell.screens.pro')}>
           <ListRow
-            icon={Crown}
+            icon={Gem}
             title={t(isPro ? 'pro.hero.active.title' : 'pro.freePlan')}
             subtitle={t('pro.seeBenefits')}
             hasChevron

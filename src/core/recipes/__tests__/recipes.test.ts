@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
 import { INGREDIENTS } from '../ingredients';
-import { filterRecipes, findRecipe, RECIPE_TAGS, RECIPES } from '../recipes';
+import { filterRecipes, findRecipe, MIN_RECIPE_PROTEIN_G, RECIPE_TAGS, RECIPES } from '../recipes';
 
 test('the catalog has 24 recipes', () => {
   expect(RECIPES).toHaveLength(24);
 });
 
 test.each(RECIPES)('$id has at least 20 g of protein in at most 400 kcal', (recipe) => {
-  expect(recipe.proteinG).toBeGreaterThanOrEqual(20);
+  expect(recipe.proteinG).toBeGreaterThanOrEqual(MIN_RECIPE_PROTEIN_G);
   expect(recipe.kcal).toBeLessThanOrEqual(400);
 });
 
