@@ -17,7 +17,10 @@ const CARD_PADDING = 6;
 export function RecipeCard({ recipe, onPress }: { recipe: Recipe; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const details = [formatters.formatKcal(recipe.kcal), formatDuration(t, formatters, recipe.minutes)];
+  const details = [
+    formatters.formatKcal(recipe.kcal),
+    formatDuration(t, formatters, recipe.minutes),
+  ];
   return (
     <Card onPress={onPress} style={styles.card}>
       <RecipeIllustration recipe={recipe} style={styles.illustration} />
@@ -26,7 +29,7 @@ export function RecipeCard({ recipe, onPress }: { recipe: Recipe; onPress(): voi
           {t(`recipes.names.${recipe.id}`)}
         </Text>
         <Text variant="caption" weight="bold" color="protein">
-          {t('recipes.proteinAmount', { amount: formatters.formatGrams(recipe.proteinG) })}
+          {t('meals.proteinAmount', { protein: formatters.formatGrams(recipe.proteinG) })}
         </Text>
         <Text variant="caption" color="secondaryText">
           {details.join(' · ')}

@@ -14,7 +14,7 @@ import { Text } from '@/design/Text';
 import { radius } from '@/design/tokens';
 import { Screen } from '@/features/layout/Screen';
 import { MealFormSheet } from '@/features/meals/MealFormSheet';
-import { useMealTarget } from '@/features/meals/useMealTarget';
+import { useMealDestination } from '@/features/meals/useMealDestination';
 import { useSheet } from '@/features/overlays/useSheet';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -33,16 +33,24 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { openSheet } = useSheet();
-  const mealTarget = useMealTarget();
+  const destination = useMealDestination();
   const name = t(`recipes.names.${recipe.id}`);
 
   function openMealForm(): void {
-    const draft = { name, kcalPerServing: recipe.kcal, proteinGPerServing: recipe.proteinG, catalogId: `recipe:${recipe.id}` };
-    openSheet(<MealFormSheet draft={draft} {...mealTarget} />);
+    const draft = {
+      name,
+      kcalPerServing: recipe.kcal,
+      proteinGPerServing: recipe.proteinG,
+      catalogId: `recipe:${recipe.id}`,
+    };
+    openSheet(<MealFormSheet draft={draft} {...destination} />);
   }
 
   return (
-    <Screen title={t('recipes.detailTitle')} footer={<Button label={t('recipes.logAsMeal')} icon={Plus} onPress={openMealForm} />}>
+    <Screen
+      title={t('recipes.detailTitle')}
+      footer={<Button label={t('recipes.logAsMeal')} icon={Plus} onPress={openMealForm} />}
+    >
       <RecipeIllustration recipe={recipe} style={styles.illustration} />
       <Text role="heading" variant="title">
         {name}
@@ -61,7 +69,9 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
       </Row>
       <IngredientsCard ingredients={recipe.ingredients} />
       <Card>
-        <RecipeMarkdown source={buildMethodMarkdown(t('recipes.method'), t(`recipes.steps.${recipe.id}`))} />
+        <RecipeMarkdown
+          source={buildMethodMarkdown(t('recipes.method'), t(`recipes.steps.${recipe.id}`))}
+        />
       </Card>
       <Text variant="caption" color="secondaryText" isCentered>
         {t('recipes.credit')}
@@ -75,4 +85,6 @@ export function RecipeScreen(): ReactElement {
   return recipe ? <RecipeDetail recipe={recipe} /> : <NotFoundScreen />;
 }
 
-const styles = StyleSheet.create({ illustration: { aspectRatio: 16 / 10, borderRadius: radius.card } });
+const styles = StyleSheet.create({
+  illustration: { aspectRatio: 16 / 10, borderRadius: radius.card },
+});

@@ -4,13 +4,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { filterRecipes, MIN_RECIPE_PROTEIN_G, RECIPE_TAGS, type Recipe, type RecipeTag } from '@/core/recipes/recipes';
+import {
+  filterRecipes,
+  MIN_RECIPE_PROTEIN_G,
+  RECIPE_TAGS,
+  type Recipe,
+  type RecipeTag,
+} from '@/core/recipes/recipes';
 import { Chip } from '@/design/Chip';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
 import { ScreenFrame, useContentPadding } from '@/features/layout/Screen';
-import { useMealTarget } from '@/features/meals/useMealTarget';
+import { useMealDestination } from '@/features/meals/useMealDestination';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { RecipeCard } from './RecipeCard';
@@ -23,14 +29,16 @@ const CELL_PADDING = spacing.md / 2;
 export function RecipesScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatGrams } = useFormatters();
-  const { localDate, slot } = useMealTarget();
+  const { localDate, slot } = useMealDestination();
   const { width, fontScale } = useWindowDimensions();
   const padding = useContentPadding(false);
   const [selectedTags, setSelectedTags] = useState<RecipeTag[]>([]);
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
 
   function toggleTag(tag: RecipeTag): void {
-    setSelectedTags((tags) => (tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag]));
+    setSelectedTags((tags) =>
+      tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag],
+    );
   }
 
   function openRecipe({ id }: Recipe): void {
@@ -39,7 +47,9 @@ export function RecipesScreen(): ReactElement {
 
   const header = (
     <Column style={styles.header}>
-      <Text color="secondaryText">{t('recipes.intro', { protein: formatGrams(MIN_RECIPE_PROTEIN_G) })}</Text>
+      <Text color="secondaryText">
+        {t('recipes.intro', { protein: formatGrams(MIN_RECIPE_PROTEIN_G) })}
+      </Text>
       <Row role="group" aria-label={t('recipes.filters')} gap="sm" wraps>
         {RECIPE_TAGS.map((tag) => (
           <Chip

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { FoodDraft } from '@/core/foods/foodDraft';
+import type { MealDestination } from '@/core/meals/newMeal';
 import { goBack } from '@/features/layout/ScreenHeader';
 import { MealFormSheet } from '@/features/meals/MealFormSheet';
-import type { MealTarget } from '@/features/meals/useMealTarget';
 
 import { countConfirmedScan, type ScanResult } from './lookUpBarcode';
 import { ScanNotice } from './ScanNotice';
@@ -11,7 +11,7 @@ import { ScanNotice } from './ScanNotice';
 interface ScanResultSheetProps {
   code: string;
   result: ScanResult;
-  mealTarget: MealTarget;
+  destination: Partial<MealDestination>;
 }
 
 function toFoodDraft(result: ScanResult, barcode: string): FoodDraft {
@@ -20,7 +20,14 @@ function toFoodDraft(result: ScanResult, barcode: string): FoodDraft {
       return result.food;
     case 'found': {
       const { name, kcalPerServing, proteinGPerServing, servingLabel, amountUnit } = result.product;
-      return { barcode, name, kcalPerServing, proteinGPerServing, servingLabel, amountUnit: amountUnit ?? undefined };
+      return {
+        barcode,
+        name,
+        kcalPerServing,
+        proteinGPerServing,
+        servingLabel,
+        amountUnit: amountUnit ?? undefined,
+      };
     }
     case 'incomplete':
       return { barcode, name: result.name };
@@ -33,11 +40,11 @@ function toFoodDraft(result: ScanResult, barcode: string): FoodDraft {
 }
 
 /** The confirmation of a hit, or manual entry after a failed lookup. Only a saved hit uses a scan. */
-export function ScanResultSheet({ code, result, mealTarget }: ScanResultSheetProps): ReactElement {
+export function ScanResultSheet({ code, result, destination }: ScanResultSheetProps): ReactElement {
   const isHit = result.status === 'found' || result.status === 'saved';
   return (
     <MealFormSheet
-      {...mealTarget}
+      {...destination}
       draft={toFoodDraft(result, code)}
       notice={<ScanNotice result={result} />}
       onSaveTransaction={isHit ? countConfirmedScan : undefined}

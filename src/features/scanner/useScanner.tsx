@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { normalizeBarcode, type Barcode } from '@/core/barcode/barcode';
 import { createSightingFilter } from '@/core/barcode/createSightingFilter';
-import { useMealTarget } from '@/features/meals/useMealTarget';
+import { useMealDestination } from '@/features/meals/useMealDestination';
 import { useToast } from '@/features/overlays/useToast';
 import type { BarcodeScan } from '@/services/camera/camera';
 import { logError } from '@/services/logError';
@@ -27,7 +27,7 @@ export interface Scanner {
 export function useScanner(): Scanner {
   const { t, i18n } = useTranslation();
   const services = useServices();
-  const mealTarget = useMealTarget();
+  const destination = useMealDestination();
   const showToast = useToast();
   const { isSheetOpen, openSheet } = useTrackedSheet();
   const [isNewSighting] = useState(createSightingFilter);
@@ -39,7 +39,10 @@ export function useScanner(): Scanner {
   function startLookup(barcode: Barcode): void {
     // These callbacks do not run after the user has left the scanner.
     lookup.mutate(barcode, {
-      onSuccess: (result) => openSheet(<ScanResultSheet code={barcode.code} result={result} mealTarget={mealTarget} />),
+      onSuccess: (result) =>
+        openSheet(
+          <ScanResultSheet code={barcode.code} result={result} destination={destination} />,
+        ),
       onError: () => showToast({ message: t('common.loadFailedTitle'), isError: true }),
     });
   }

@@ -1,16 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { mealEntrySchema, type MealSlot } from '@/core/entities';
-import type { LocalDate } from '@/core/localDate';
+import { mealEntrySchema } from '@/core/entities';
+import type { MealDestination } from '@/core/meals/newMeal';
 import { useToday } from '@/features/data/clock';
 
-export interface MealTarget {
-  localDate?: LocalDate;
-  slot?: MealSlot;
-}
-
 /** Reads the route's `date` and `slot` parameters. Ignores an invalid value and a future date. */
-export function useMealTarget(): MealTarget {
+export function useMealDestination(): Partial<MealDestination> {
   const { date, slot } = useLocalSearchParams();
   const today = useToday();
   const localDate = mealEntrySchema.shape.localDate.safeParse(date).data;
