@@ -95,7 +95,7 @@ export function planImport(
   answers: ImportAnswers,
   now: Date,
 ): PlanImportResult {
-  const dateOrder = dateOrders.length > 1 ? answers.dateOrder : dateOrders[0];
+  const dateOrder = dateOrders.length > 1 ? answers.dateOrder : dateOrders[0].order;
   if (!dateOrder) return { status: 'date_order_required' };
   if (unitlessWeight !== null && !answers.units) return { status: 'unit_required' };
   const medications = new Map<string, MedicationOption>();

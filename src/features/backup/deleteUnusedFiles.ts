@@ -4,8 +4,9 @@ import {
   PHOTO_DIRECTORY,
   TEMPORARY_DIRECTORY,
 } from '@/services/files/fileLocations';
+import type { Services } from '@/services/services';
 
-import type { StorageServices } from './writeBackup';
+type StorageServices = Pick<Services, 'database' | 'files'>;
 
 /** Deletes the photo files that no record names. */
 export async function deleteUnusedPhotos({ database, files }: StorageServices): Promise<void> {

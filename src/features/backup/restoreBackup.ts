@@ -8,14 +8,13 @@ import {
   PHOTO_DIRECTORY,
 } from '@/services/files/fileLocations';
 import type { FileLocation, Files } from '@/services/files/files';
+import { logError } from '@/services/logError';
+import type { Services } from '@/services/services';
 
 import { deleteUnusedPhotos } from './deleteUnusedFiles';
 import { createProgressTracker, type ProgressListener } from './progressTracker';
-import type { StorageServices } from './writeBackup';
 
-export interface RestoreServices extends StorageServices {
-  createId(): string;
-}
+export type RestoreServices = Pick<Services, 'database' | 'files' | 'createId'>;
 
 /** Validates the backup at `location` and changes nothing. Throws `BackupError`. */
 export async function openBackup(files: Files, location: FileLocation): Promise<BackupArchive> {
@@ -65,6 +64,6 @@ export async function restoreBackup(
     await addProgress(transactionStepCount);
   } finally {
     // A failed cleanup must not change the restore's result. The next launch repeats it.
-    await deleteUnusedPhotos(services).catch((error: unknown) => console.warn(error));
+    await deleteUnusedPhotos(services).catch(logError);
   }
 }

@@ -9,17 +9,12 @@ import {
 } from '@/core/backup/backupSchema';
 import { createZipWriter } from '@/core/backup/zipWriter';
 import type { Photo } from '@/core/entities';
-import type { Database } from '@/db/database';
 import { getBackupData } from '@/db/repositories/backupRepository';
 import { getPhotoLocation } from '@/services/files/fileLocations';
 import type { FileLocation, Files } from '@/services/files/files';
+import type { Services } from '@/services/services';
 
 import { createProgressTracker, type ProgressListener } from './progressTracker';
-
-export interface StorageServices {
-  database: Database;
-  files: Files;
-}
 
 export interface WrittenBackup {
   /** Photo records that were left out because their file no longer exists. */
@@ -47,7 +42,7 @@ async function measurePhotos(
  * the limits of a restore. A failure leaves no partial file.
  */
 export async function writeBackup(
-  { database, files }: StorageServices,
+  { database, files }: Pick<Services, 'database' | 'files'>,
   destination: FileLocation,
   now: Date,
   onProgress?: ProgressListener,

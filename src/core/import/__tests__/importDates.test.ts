@@ -94,7 +94,7 @@ describe('the date order', () => {
   ])('is asked when %s', (_, dates, expectedOrders) => {
     const file = parseTable(buildTable(dates));
     const entries = file.status === 'parsed' ? file.entries : [];
-    expect(analyzeImport(entries, []).dateOrders).toEqual(expectedOrders);
+    expect(analyzeImport(entries, []).dateOrders.map(({ order }) => order)).toEqual(expectedOrders);
     expect(importText(buildTable(dates)).status).toBe('date_order_required');
   });
 
