@@ -36,7 +36,12 @@ export function LockScreen({ cover, onUnlock, onDismissMessage }: LockScreenProp
 
   // The back button must not reach the screens and sheets underneath.
   useBackButton(() => BackHandler.exitApp());
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    // A tapped reminder opens its sheet under the lock, and the sheet may focus a field.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <View testID="lock-screen" style={styles.screen}>
