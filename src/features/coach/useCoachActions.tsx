@@ -2,10 +2,12 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { CoachAction } from '@/core/coach/situation';
+import { AddMealSheet } from '@/features/meals/AddMealSheet';
 import { Sheet } from '@/features/overlays/Sheet';
 import { useSheet } from '@/features/overlays/useSheet';
 import { CareNotice } from '@/features/symptoms/CareNotice';
 import { SymptomSheet } from '@/features/symptoms/SymptomSheet';
+import { WaterSheet } from '@/features/water/WaterSheet';
 
 export function useCoachActions(): Record<CoachAction, () => void> {
   const { t } = useTranslation();
@@ -13,9 +15,9 @@ export function useCoachActions(): Record<CoachAction, () => void> {
   const { openSheet } = useSheet();
   return {
     logDose: () => router.navigate('/doses'),
-    logMeal: () => router.navigate('/meals'),
+    logMeal: () => openSheet(<AddMealSheet />),
     logSymptom: () => openSheet(<SymptomSheet />),
-    logWater: () => router.navigate('/'),
+    logWater: () => openSheet(<WaterSheet />),
     logWeight: () => router.navigate('/weight'),
     openAchievements: () => router.navigate('/achievements'),
     openBackup: () => router.navigate('/data'),

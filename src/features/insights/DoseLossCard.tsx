@@ -1,0 +1,78 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/design/Card';
+import { useFormatters } from '@/i18n/useFormatters';
+
+import { Caption, CardHeader } from './cardParts';
+import { DoseLossChart } from './DoseLossChart';
+import { FigureTable, type FigureRow } from './FigureTable';
+import type { DoseLevelsData } from './loadInsights';
+
+export function DoseLossCard({ levels, latestLevelKey }: DoseLevelsData): ReactElement {
+  const { t } = useTranslation();
+  const { formatDose, formatNumber, formatWeightChangeValue, formatWeightValue, weightUnit } =
+    useFormatters();
+  const title = t('insights.doseLoss.title');
+
+  if (levels.length === 0) {
+    return (
+      <Card>
+        <CardHeader
+          title={title}
+          subtitle={t('insights.doseLoss.empty')}
+          icon={ChartColumn}
+          tone="dose"
+        />
+      </Card>
+    );
+  }
+
+  const hasSeveralProducts = new Set(levels.map((level) => level.medication.brand)).size > 1;
+  const labelledLevels = levels.map((level) => ({
+    ...level,
+    title: formatDose(level.doseMg),
+    subtitle: hasSeveralProducts ? level.medication.brand : undefined,
+  }));
+  const rows = labelledLevels.map(
+    ({ dayCount, startKg, endKg, kgPerWeek, ...level }): FigureRow => ({
+      key: level.key,
+      title: level.title,
+      subtitle: level.subtitle,
+      cells: [
+        { text: formatNumber(dayCount) },
+        { text: startKg === null ? null : formatWeightValue(startKg) },
+        { text: endKg === null ? null : formatWeightValue(endKg) },
+        { text: kgPerWeek === null ? null : formatWeightChangeValue(kgPerWeek), isBold: true },
+      ],
+    }),
+  );
+  const bars = labelledLevels.flatMap(({ kgPerWeek, ...level }) =>
+    kgPerWeek === null ? [] : { ...level, kgPerWeek, isHighlighted: level.key === latestLevelKey },
+  );
+  const notes = [
+    bars.some((bar) => bar.kgPerWeek > 0) && t('insights.doseLoss.gainNote'),
+    bars.length < levels.length && t('insights.doseLoss.missingNote'),
+    levels.some((level) => level.periodCount > 1) && t('insights.doseLoss.repeatNote'),
+    t('insights.doseLoss.note'),
+  ];
+
+  return (
+    <Card testID="dose-loss">
+      <CardHeader title={title} subtitle={t('insights.doseLoss.subtitle', { unit: weightUnit })} />
+      {bars.length > 0 && <DoseLossChart bars={bars} />}
+      <FigureTable
+        headers={[
+          t('common.dose'),
+          t('insights.doseLoss.days'),
+          t('insights.doseLoss.start'),
+          t('insights.doseLoss.end'),
+          t('insights.doseLoss.perWeek', { unit: weightUnit }),
+        ]}
+        rows={rows}
+      />
+      <Caption>{notes.filter(Boolean).join(' ')}</Caption>
+    </Card>
+  );
+}

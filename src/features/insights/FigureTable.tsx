@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Tone } from '@/design/colors';
+import { Column, Row } from '@/design/layout';
+import { ProgressBar } from '@/design/ProgressBar';
+import { Text } from '@/design/Text';
+import { createThemedStyles } from '@/design/theme';
+import { spacing } from '@/design/tokens';
+
+const DASH = '–';
+/** The columns share a phone's width, so their text cannot grow as far as other text. */
+const MAX_FONT_SCALE = 1.3;
+
+export interface FigureCell {
+  /** Null shows a dash. */
+  text: string | null;
+  isBold?: boolean;
+  bar?: { ratio: number; tone: Tone };
+}
+
+export interface FigureRow {
+  key: string;
+  title: string;
+  subtitle?: string;
+  cells: FigureCell[];
+}
+
+interface FigureTableProps {
+  /** The first one names the rows' titles. */
+  headers: string[];
+  rows: FigureRow[];
+}
+
+/** A screen reader gets each row as one phrase, since a phone has no table navigation. */
+export function FigureTable({ headers, rows }: FigureTableProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const describeRow = ({ title, subtitle, cells }: FigureRow): string => {
+    const values = cells.map(
+      ({ text }, index) => `${headers[index + 1]}: ${text ?? t('insights.noValue')}`,
+    );
+    return [subtitle, title, ...values].filter(Boolean).join(', ');
+  };
+  return (
+    <View>
+      <Row aria-hidden gap="sm" align="flex-end" style={styles.headerRow}>
+        {headers.map((header, index) => (
+          <Text
+            key={header}
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[styles.cell, index > 0 && styles.figure]}
+          >
+            {header}
+          </Text>
+        ))}
+      </Row>
+      <View role="list">
+        {rows.map((row) => (
+          <View key={row.key} accessible role="listitem" aria-label={describeRow(row)}>
+            <Row aria-hidden gap="sm" style={styles.row}>
+              <View style={styles.cell}>
+                <Text variant="caption" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {row.title}
+                </Text>
+                {row.subtitle && (
+                  <Text variant="micro" color="secondaryText">
+                    {row.subtitle}
+                  </Text>
+                )}
+              </View>
+              {row.cells.map((cell, index) => (
+                <Cell key={headers[index + 1]} {...cell} />
+              ))}
+            </Row>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Cell({ text, isBold, bar }: FigureCell): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" style={styles.cell}>
+      <Text
+        variant="caption"
+        weight={isBold ? 'bold' : 'regular'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.figure}
+      >
+        {text ?? DASH}
+      </Text>
+      {bar && <ProgressBar {...bar} label={text ?? DASH} />}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  headerRow: { paddingBottom: spacing.sm },
+  row: { paddingVertical: 10, borderTopWidth: 1, borderColor: colors.border },
+  cell: { flex: 1 },
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));
