@@ -9,9 +9,12 @@ import { useTheme } from '@/design/theme';
 import { useIsRtl } from '@/design/useIsRtl';
 import { ClockProvider } from '@/features/data/clock';
 import { DataProvider } from '@/features/data/DataProvider';
+import { LockGate } from '@/features/lock/LockGate';
 import { OverlayHost } from '@/features/overlays/OverlayHost';
 import { useOptionalProfile } from '@/features/profile/useProfile';
 
+import { BackgroundTasks } from './BackgroundTasks';
+import { CrashBoundary } from './CrashBoundary';
 import { UserSettingsProvider } from './UserSettingsProvider';
 
 function RootNavigator(): ReactElement {
@@ -38,9 +41,14 @@ function RootNavigator(): ReactElement {
 function AppContent(): ReactElement {
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <OverlayHost>
-      <RootNavigator />
-    </OverlayHost>
+    <LockGate>
+      <CrashBoundary>
+        <OverlayHost>
+          <RootNavigator />
+          <BackgroundTasks />
+        </OverlayHost>
+      </CrashBoundary>
+    </LockGate>
   );
 }
 

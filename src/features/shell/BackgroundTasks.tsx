@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { FileCleanup } from '@/features/backup/FileCleanup';
+import { EntitlementSync } from '@/features/pro/EntitlementSync';
+import { useOptionalProfile } from '@/features/profile/useProfile';
+import { WidgetSync } from '@/features/widget/WidgetSync';
+
+/** Each component reconciles something derived or external with the database, and renders nothing. */
+export function BackgroundTasks(): ReactElement {
+  const hasProfile = useOptionalProfile() !== null;
+  return (
+    <>
+      <EntitlementSync />
+      <FileCleanup />
+      <WidgetSync />
+    </>
+  );
+}

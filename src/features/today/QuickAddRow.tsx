@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/design/Icon';
+import { Row } from '@/design/layout';
+import { METRIC_ICONS } from '@/design/metricIcons';
+import { Text } from '@/design/Text';
+import { createThemedStyles } from '@/design/theme';
+import { radius, spacing } from '@/design/tokens';
+import { Touchable } from '@/design/Touchable';
+import { AddMealSheet } from '@/features/meals/AddMealSheet';
+import { useSheet } from '@/features/overlays/useSheet';
+import { SymptomSheet } from '@/features/symptoms/SymptomSheet';
+import { getGlassMl, useAddWater } from '@/features/water/useWater';
+import { useFormatters } from '@/i18n/useFormatters';
+
+export function QuickAddRow(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { units, formatVolume } = useFormatters();
+  const { openSheet } = useSheet();
+  const addWater = useAddWater();
+  const medicationForm = 'injection';
+  const glassMl = getGlassMl(units);
+
+  const actions = [
+    {
+      label: t('common.meal'),
+      name: t('today.logMeal'),
+      icon: METRIC_ICONS.meal,
+      tone: 'protein',
+      onPress: () => openSheet(<AddMealSheet />),
+    },
+    {
+      label: t('common.symptom'),
+      name: t('symptoms.add'),
+      icon: METRIC_ICONS.symptom,
+      tone: 'symptom',
+      onPress: () => openSheet(<SymptomSheet />),
+    },
+    {
+      label: t('common.water'),
+      name: t('water.addAmount', { amount: formatVolume(glassMl) }),
+      icon: METRIC_ICONS.water,
+      tone: 'water',
+      onPress: () => addWater(glassMl),
+    },
+  ] as const;
+
+  return (
+    <Row gap="xs" align="flex-start" justify="center" wraps>
+      {actions.map(({ label, name, icon, tone, onPress }) => (
+        <Touchable key={tone} aria-label={name} onPress={onPress} style={styles.action}>
+          <View style={styles.tile}>
+            <Icon icon={icon} color={tone} size={24} />
+          </View>
+          <Text variant="caption" weight="bold" isCentered>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ raisedSurface }) => ({
+  action: { flexGrow: 1, minWidth: '17%', alignItems: 'center', gap: spacing.xs },
+  tile: {
+    ...raisedSurface,
+    width: 54,
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+  },
+}));
