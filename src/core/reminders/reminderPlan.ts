@@ -31,7 +31,7 @@ export interface ReminderSettings {
 }
 
 export interface ReminderLog {
-  medication: Pick<Medication, 'form' | 'intervalDays'> | null;
+  medication: Pick<Medication, 'form' | 'intervalDays'>;
   lastDose: Pick<DoseEntry, 'localDate'> | null;
   lastWeighInDate: LocalDate | null;
 }
@@ -48,7 +48,6 @@ function createReminder(kind: ReminderKind, localDate: LocalDate, time: string):
 /** Repeats at the interval from the due date, so an unlogged dose does not end the reminders. */
 function planDoseReminders(log: ReminderLog, dates: LocalDate[], time: string): Reminder[] {
   const { medication, lastDose } = log;
-  if (!medication) return [];
   const isDaily = medication.intervalDays === 1;
   const dueDate = getNextDoseDate(lastDose, medication) ?? (isDaily ? dates[0] : null);
   if (dueDate === null) return [];
