@@ -2,6 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { DoseLevel } from '@/core/insights/doseVersusLoss';
 import { Card } from '@/design/Card';
 import { useFormatters } from '@/i18n/useFormatters';
 
@@ -29,28 +30,34 @@ export function DoseLossCard({ levels, latestLevelKey }: DoseLevelsData): ReactE
     );
   }
 
-  const hasSeveralProducts = new Set(levels.map((level) => level.medication.brand)).size > 1;
-  const labelledLevels = levels.map((level) => ({
-    ...level,
-    title: formatDose(level.doseMg),
-    subtitle: hasSeveralProducts ? level.medication.brand : undefined,
-  }));
-  const rows = labelledLevels.map(
-    ({ dayCount, startKg, endKg, kgPerWeek, ...level }): FigureRow => ({
-      key: level.key,
-      title: level.title,
-      subtitle: level.subtitle,
+  const productNames = new Set(levels.map((level) => level.medication.brand));
+  const getProductName = (level: DoseLevel): string[] =>
+    productNames.size > 1 ? [level.medication.brand] : [];
+
+  function buildRow(level: DoseLevel): FigureRow {
+    const { key, doseMg, periodCount, dayCount, startKg, endKg, kgPerWeek } = level;
+    const periods =
+      periodCount > 1 ? [t('insights.doseLoss.periodCount', { count: periodCount })] : [];
+    return {
+      key,
+      title: formatDose(doseMg),
+      details: [...getProductName(level), ...periods],
       cells: [
         { text: formatNumber(dayCount) },
         { text: startKg === null ? null : formatWeightValue(startKg) },
         { text: endKg === null ? null : formatWeightValue(endKg) },
         { text: kgPerWeek === null ? null : formatWeightChangeValue(kgPerWeek), isBold: true },
       ],
-    }),
-  );
-  const bars = labelledLevels.flatMap(({ kgPerWeek, ...level }) =>
-    kgPerWeek === null ? [] : { ...level, kgPerWeek, isHighlighted: level.key === latestLevelKey },
-  );
+    };
+  }
+
+  const bars = levels.flatMap((level) => {
+    const { key, doseMg, kgPerWeek } = level;
+    const label = [formatDose(doseMg), ...getProductName(level)].join('\n');
+    return kgPerWeek === null
+      ? []
+      : { key, label, kgPerWeek, isHighlighted: key === latestLevelKey };
+  });
   const notes = [
     bars.some((bar) => bar.kgPerWeek > 0) && t('insights.doseLoss.gainNote'),
     bars.length < levels.length && t('insights.doseLoss.missingNote'),
@@ -70,7 +77,7 @@ export function DoseLossCard({ levels, latestLevelKey }: DoseLevelsData): ReactE
           t('insights.doseLoss.end'),
           t('insights.doseLoss.perWeek', { unit: weightUnit }),
         ]}
-        rows={rows}
+        rows={levels.map(buildRow)}
       />
       <Caption>{notes.filter(Boolean).join(' ')}</Caption>
     </Card>

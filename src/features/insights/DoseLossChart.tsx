@@ -17,8 +17,7 @@ const MUTED_BAR_OPACITY = 0.4;
 
 export interface DoseLossBar {
   key: string;
-  title: string;
-  subtitle?: string;
+  label: string;
   /** Negative for a loss, which is drawn upward. */
   kgPerWeek: number;
   isHighlighted: boolean;
@@ -32,7 +31,7 @@ export function DoseLossChart({ bars }: { bars: DoseLossBar[] }): ReactElement {
   const maxLossKg = Math.max(0, ...bars.map((bar) => -bar.kgPerWeek));
   const maxGainKg = Math.max(0, ...bars.map((bar) => bar.kgPerWeek));
   const heightPerKg = PLOT_HEIGHT / Math.max(MIN_AXIS_RANGE_KG, maxLossKg + maxGainKg);
-  const descriptions = bars.map((bar) => `${bar.title}: ${formatWeightChange(bar.kgPerWeek)}`);
+  const descriptions = bars.map((bar) => `${bar.label}: ${formatWeightChange(bar.kgPerWeek)}`);
 
   return (
     <LeftToRight
@@ -41,7 +40,7 @@ export function DoseLossChart({ bars }: { bars: DoseLossBar[] }): ReactElement {
       aria-label={[t('insights.doseLoss.title'), ...descriptions].join(', ')}
       style={styles.chart}
     >
-      {bars.map(({ key, title, subtitle, kgPerWeek, isHighlighted }) => {
+      {bars.map(({ key, label, kgPerWeek, isHighlighted }) => {
         const lossHeight = Math.max(0, -kgPerWeek) * heightPerKg;
         const gainHeight = Math.max(0, kgPerWeek) * heightPerKg;
         return (
@@ -64,7 +63,7 @@ export function DoseLossChart({ bars }: { bars: DoseLossBar[] }): ReactElement {
               <Bar height={gainHeight} isHighlighted={isHighlighted} isDownward />
             </View>
             <Text variant="micro" color="secondaryText" isCentered style={styles.label}>
-              {subtitle ? `${title}\n${subtitle}` : title}
+              {label}
             </Text>
           </View>
         );

@@ -23,7 +23,8 @@ export interface FigureCell {
 export interface FigureRow {
   key: string;
   title: string;
-  subtitle?: string;
+  /** Small lines under `title`. */
+  details?: string[];
   cells: FigureCell[];
 }
 
@@ -37,11 +38,11 @@ interface FigureTableProps {
 export function FigureTable({ headers, rows }: FigureTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const describeRow = ({ title, subtitle, cells }: FigureRow): string => {
+  const describeRow = ({ title, details = [], cells }: FigureRow): string => {
     const values = cells.map(
       ({ text }, index) => `${headers[index + 1]}: ${text ?? t('insights.noValue')}`,
     );
-    return [subtitle, title, ...values].filter(Boolean).join(', ');
+    return [title, ...details, ...values].join(', ');
   };
   return (
     <View>
@@ -66,11 +67,11 @@ export function FigureTable({ headers, rows }: FigureTableProps): ReactElement {
                 <Text variant="caption" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                   {row.title}
                 </Text>
-                {row.subtitle && (
-                  <Text variant="micro" color="secondaryText">
-                    {row.subtitle}
+                {row.details?.map((detail) => (
+                  <Text key={detail} variant="micro" color="secondaryText">
+                    {detail}
                   </Text>
-                )}
+                ))}
               </View>
               {row.cells.map((cell, index) => (
                 <Cell key={headers[index + 1]} {...cell} />
