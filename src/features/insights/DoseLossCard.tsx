@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DoseLevel } from '@/core/insights/doseVersusLoss';
 import { Card } from '@/design/Card';
+import { useMedicationName } from '@/features/medication/useMedicationName';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { Caption, CardHeader } from './cardParts';
@@ -15,6 +16,7 @@ export function DoseLossCard({ levels, latestLevelKey }: DoseLevelsData): ReactE
   const { t } = useTranslation();
   const { formatDose, formatNumber, formatWeightChangeValue, formatWeightValue, weightUnit } =
     useFormatters();
+  const getMedicationName = useMedicationName();
   const title = t('insights.doseLoss.title');
 
   if (levels.length === 0) {
@@ -30,9 +32,9 @@ export function DoseLossCard({ levels, latestLevelKey }: DoseLevelsData): ReactE
     );
   }
 
-  const productNames = new Set(levels.map((level) => level.medication.brand));
+  const productNames = new Set(levels.map((level) => getMedicationName(level.medication)));
   const getProductName = (level: DoseLevel): string[] =>
-    productNames.size > 1 ? [level.medication.brand] : [];
+    productNames.size > 1 ? [getMedicationName(level.medication)] : [];
 
   function buildRow(level: DoseLevel): FigureRow {
     const { key, doseMg, periodCount, dayCount, startKg, endKg, kgPerWeek } = level;
