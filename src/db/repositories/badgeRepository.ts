@@ -1,4 +1,4 @@
-import { desc, eq, inArray, min, notInArray, sql } from 'drizzle-orm';
+import { desc, eq, min, notInArray, sql } from 'drizzle-orm';
 
 import type { LogSummary } from '@/core/achievements/badges';
 import { badgeSchema, type Badge } from '@/core/entities';
@@ -74,6 +74,11 @@ export function replaceBadges(database: Database, earnedBadges: readonly Badge[]
   });
 }
 
-export async function markBadgesCelebrated(database: Database, codes: string[]): Promise<void> {
-  await database.update(badges).set({ isCelebrated: true }).where(inArray(badges.code, codes));
+/** Returns the codes of the badges that had not been celebrated. Writes nothing if there are none. */
+export function markBadgesCelebrated(database: Database): Promise<string[]> {
+  return database.transaction(async (transaction) => {
+    const newBadges = await transaction.select().from(badges).where(eq(badges.isCelebrated, false));
+    if (newBadges.length > 0) await transaction.update(badges).set({ isCelebrated: true });
+    return newBadges.map((badge) => badge.code);
+  });
 }

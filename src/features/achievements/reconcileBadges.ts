@@ -1,12 +1,12 @@
 import type { BadgeStatus } from '@/core/achievements/badges';
 import { toDateAtTime, type LocalDate } from '@/core/localDate';
 import type { Database } from '@/db/database';
-import { listBadges, replaceBadges } from '@/db/repositories/badgeRepository';
+import { markBadgesCelebrated, replaceBadges } from '@/db/repositories/badgeRepository';
 import { getProfile } from '@/db/repositories/profileRepository';
 
 import { loadAchievements } from './loadAchievements';
 
-/** Stores the badges that the log supports, and returns those that have not been celebrated. */
+/** Stores the badges that the log supports. Returns each new one once, for its celebration. */
 export async function reconcileBadges(
   database: Database,
   today: LocalDate,
@@ -21,8 +21,6 @@ export async function reconcileBadges(
     return [{ id: createId(), code, earnedAt, isCelebrated: false }];
   });
   await replaceBadges(database, earnedBadges);
-  const storedBadges = await listBadges(database);
-  return badges.filter(({ code }) =>
-    storedBadges.some((badge) => badge.code === code && !badge.isCelebrated),
-  );
+  const newCodes = await markBadgesCelebrated(database);
+  return badges.filter((badge) => newCodes.includes(badge.code));
 }

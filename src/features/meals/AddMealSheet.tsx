@@ -1,12 +1,10 @@
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FoodDraft } from '@/core/foods/foodDraft';
-import { MAX_NAME_LENGTH } from '@/core/limits';
 import { getSlotAtHour } from '@/core/meals/mealSlots';
 import type { MealDestination } from '@/core/meals/newMeal';
 import { ChipGroup } from '@/design/Chip';
@@ -14,11 +12,11 @@ import { Icon, type IconComponent } from '@/design/Icon';
 import { Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
 import { Text } from '@/design/Text';
-import { TextField } from '@/design/TextField';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
 import { useNow } from '@/features/data/clock';
+import { FoodSearchField } from '@/features/foods/FoodSearchField';
 import { QueryContent } from '@/features/layout/QueryContent';
 import { Sheet } from '@/features/overlays/Sheet';
 import { useSheet } from '@/features/overlays/useSheet';
@@ -85,18 +83,7 @@ export function AddMealSheet(props: Partial<MealDestination>): ReactElement {
         onChange={setSelectedSlot}
         fills
       />
-      <TextField
-        label={t('foods.search')}
-        placeholder={t('foods.search')}
-        isLabelHidden
-        icon={Search}
-        value={searchText}
-        onChangeText={setSearchText}
-        maxLength={MAX_NAME_LENGTH}
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        returnKeyType="search"
-      />
+      <FoodSearchField value={searchText} onChangeText={setSearchText} />
       {!query && (
         <Row gap="sm" align="stretch">
           <SourceTile

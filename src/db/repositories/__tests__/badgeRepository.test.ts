@@ -40,7 +40,7 @@ test('a badge that is no longer earned is removed', async () => {
 test('a stored badge stays celebrated', async () => {
   const database = await openNodeDatabase();
   await replaceBadges(database, [buildBadge('first_dose')]);
-  await markBadgesCelebrated(database, ['first_dose']);
+  await markBadgesCelebrated(database);
   await replaceBadges(database, [buildBadge('first_dose')]);
   expect(await listBadges(database)).toMatchObject([{ isCelebrated: true }]);
 });

@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import type { BadgeStatus } from '@/core/achievements/badges';
+import { toLocalDate } from '@/core/localDate';
+import type { TableName } from '@/db/database';
+import { ENTRY_TABLE_NAMES } from '@/db/repositories/streakRepository';
+import { logError } from '@/services/logError';
+import { useServices } from '@/services/useServices';
+
+import { BadgeCelebration } from './BadgeCelebration';
+import { reconcileBadges } from './reconcileBadges';
+
+/** Lets a save, its refetches and a burst of further writes finish first. */
+export const RECONCILE_DELAY_MS = 1200;
+export const CELEBRATION_DURATION_MS = 4000;
+const SOURCE_TABLE_NAMES: TableName[] = [...ENTRY_TABLE_NAMES, 'profiles'];
+
+/** Keeps the stored badges in step with the log, and shows a banner when new ones are earned. */
+export function BadgeSync(): ReactElement | null {
+  const { database, clock, createId } = useServices();
+  const [newBadges, setNewBadges] = useState<BadgeStatus[] | null>(null);
+
+  useEffect(() => {
+    async function reconcile(): Promise<void> {
+      const badges = await reconcileBadges(database, toLocalDate(clock.getNow()), createId);
+      if (badges.length > 0) setNewBadges(badges);
+    }
+    const scheduleReconciliation = (): ReturnType<typeof setTimeout> =>
+      setTimeout(() => reconcile().catch(logError), RECONCILE_DELAY_MS);
+
+    let timer = scheduleReconciliation();
+    const unsubscribe = database.subscribeToChanges((writtenTables) => {
+      if (!SOURCE_TABLE_NAMES.some((tableName) => writtenTables.has(tableName))) return;
+      clearTimeout(timer);
+      timer = scheduleReconciliation();
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [database, clock, createId]);
+
+  useEffect(() => {
+    if (!newBadges) return;
+    const timer = setTimeout(() => setNewBadges(null), CELEBRATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [newBadges]);
+
+  return newBadges && <BadgeCelebration badges={newBadges} />;
+}
