@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BackupError } from '@/core/backup/backupError';
 import { toLocalDate } from '@/core/localDate';
@@ -9,6 +10,7 @@ import { Card } from '@/design/Card';
 import { Tully } from '@/design/coach/Tully';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
+import { spacing } from '@/design/tokens';
 import { usePreferences, useUpdatePreferences } from '@/features/data/usePreferences';
 import { useToast } from '@/features/overlays/useToast';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -40,13 +42,15 @@ export function BackupCard(): ReactElement {
   });
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <Column gap="none" fills>
           <Text variant="caption" color="secondaryText">
             {t('backup.lastBackup')}
           </Text>
-          <Text variant="title">{lastBackupDate ? formatDay(lastBackupDate) : t('backup.never')}</Text>
+          <Text variant="title">
+            {lastBackupDate ? formatDay(lastBackupDate) : t('backup.never')}
+          </Text>
         </Column>
         <Tully mood={lastBackupDate === today ? 'celebrating' : 'calm'} width={88} />
       </Row>
@@ -59,3 +63,5 @@ export function BackupCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.lg } });

@@ -45,12 +45,16 @@ export function ImportReview({ file, isPicking, onPickFile }: ImportReviewProps)
     <Screen
       title={t('importer.title')}
       footer={
-        <Button
-          label={t('importer.add')}
-          isDisabled={!entries || countPlannedEntries(entries) === 0}
-          isBusy={isAdding}
-          onPress={addEntries}
-        />
+        entries && countPlannedEntries(entries) === 0 && !isAdding ? (
+          <Button label={t('common.done')} onPress={goBack} />
+        ) : (
+          <Button
+            label={t('importer.add')}
+            isDisabled={!entries}
+            isBusy={isAdding}
+            onPress={addEntries}
+          />
+        )
       }
     >
       <ListCard>

@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countPlannedEntries } from '@/core/import/importPlan';
 import type { LocalDate } from '@/core/localDate';
 import { ListCard } from '@/design/Card';
+import { EmptyState } from '@/design/EmptyState';
 import { ListRow } from '@/design/ListRow';
 import { Notice } from '@/design/Notice';
 import { LOG_APPEARANCE } from '@/features/backup/logAppearance';
@@ -36,7 +36,9 @@ function SummaryRow<Entry extends { localDate: LocalDate }>({
       title={t(labelKey)}
       icon={icon}
       tone={tone}
-      subtitle={startDate === endDate ? formatDate(endDate) : formatDateRange({ startDate, endDate })}
+      subtitle={
+        startDate === endDate ? formatDate(endDate) : formatDateRange({ startDate, endDate })
+      }
       note={t('importer.latestEntry', { value: formatValue(latestEntry) })}
       value={formatNumber(entries.length)}
     />
@@ -51,8 +53,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactEl
 
   if (countPlannedEntries(preview) === 0) {
     return (
-      <Notice
-        icon={duplicateCount > 0 ? CircleCheck : Info}
+      <EmptyState
         title={t('importer.nothingNewTitle')}
         message={duplicateCount > 0 ? duplicatesMessage : t('importer.noEntries')}
       />
@@ -62,13 +63,25 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactEl
     <>
       <ListCard title={t('importer.previewTitle')}>
         {doses.length > 0 && (
-          <SummaryRow logName="doses" entries={doses} formatValue={(dose) => formatDose(dose.doseMg)} />
+          <SummaryRow
+            logName="doses"
+            entries={doses}
+            formatValue={(dose) => formatDose(dose.doseMg)}
+          />
         )}
         {weights.length > 0 && (
-          <SummaryRow logName="weights" entries={weights} formatValue={(weight) => formatWeight(weight.weightKg)} />
+          <SummaryRow
+            logName="weights"
+            entries={weights}
+            formatValue={(weight) => formatWeight(weight.weightKg)}
+          />
         )}
         {symptoms.length > 0 && (
-          <SummaryRow logName="symptoms" entries={symptoms} formatValue={(symptom) => t(`symptoms.types.${symptom.type}`)} />
+          <SummaryRow
+            logName="symptoms"
+            entries={symptoms}
+            formatValue={(symptom) => t(`symptoms.types.${symptom.type}`)}
+          />
         )}
       </ListCard>
       {duplicateCount > 0 && <Notice icon={CircleCheck} message={duplicatesMessage} />}

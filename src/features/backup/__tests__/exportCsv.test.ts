@@ -1,8 +1,16 @@
 import type { Units } from '@/core/entities';
 import { replaceAllRecords } from '@/db/repositories/backupRepository';
-import { createI18n } from '@/i18n/createI18n';
 import { buildBackup } from '@dev/testing/backupBuilders';
-import { buildDose, buildMeal, buildSymptom, buildWater, buildWeight, TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
+import {
+  buildDose,
+  buildMeal,
+  buildSymptom,
+  buildWater,
+  buildWeight,
+  TEST_NOW,
+  TEST_TODAY,
+} from '@dev/testing/builders';
+import { createTestFormatters } from '@dev/testing/createTestFormatters';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { getImportPlan } from '@dev/testing/importText';
 
@@ -20,14 +28,18 @@ const BACKUP = buildBackup({
 async function exportText(logName: CsvLogName, units: Units = 'kg'): Promise<string> {
   const services = await createTestServices();
   await replaceAllRecords(services.database, BACKUP);
-  await exportCsv(services, logName, createI18n('en').t, units);
+  await exportCsv(services, logName, createTestFormatters().t, units);
   return Buffer.from(services.sharing.sharedFiles[0].bytes).toString();
 }
 
 it.each([
   ['doses', 'Medication,Dose (mg),Injection site,Note', "08:00,Zepbound,0.25,Left thigh,'=1+1"],
   ['weights', 'Weight (kg)', '08:00,90'],
-  ['meals', 'Meal,Food,Servings,Calories (kcal),Protein (g)', '08:00,Breakfast,Greek yogurt,1.5,150,25.5'],
+  [
+    'meals',
+    'Meal,Food,Servings,Calories (kcal),Protein (g)',
+    '08:00,Breakfast,Greek yogurt,1.5,150,25.5',
+  ],
   ['water', 'Water (mL)', '08:00,250'],
   ['symptoms', 'Symptom,Severity (1–5),Note', '08:00,Nausea,2,'],
   ['victories', 'Note', '14:30,Ran 5 km'],
