@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { OnboardingScreen as default } from '@/features/onboarding/OnboardingScreen';

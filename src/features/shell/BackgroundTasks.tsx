@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { BadgeSync } from '@/features/achievements/BadgeSync';
 import { FileCleanup } from '@/features/backup/FileCleanup';
+import { HealthSync } from '@/features/health/HealthSync';
+import { DrugLookupSync } from '@/features/medication/DrugLookupSync';
 import { EntitlementSync } from '@/features/pro/EntitlementSync';
 import { useOptionalProfile } from '@/features/profile/useProfile';
 import { WidgetSync } from '@/features/widget/WidgetSync';
@@ -13,6 +16,9 @@ export function BackgroundTasks(): ReactElement {
       <EntitlementSync />
       <FileCleanup />
       <WidgetSync />
+      {hasProfile && <BadgeSync />}
+      {hasProfile && <DrugLookupSync />}
+      {hasProfile && <HealthSync />}
     </>
   );
 }

@@ -11,6 +11,9 @@ import { Column, Divider, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/design/tokens';
+import { useMedicationName } from '@/features/medication/useMedicationName';
+import { useCurrentMedicationQuery } from '@/features/medication/useMedications';
+import { useFormatters } from '@/i18n/useFormatters';
 
 import { DRAWER_GROUPS } from './drawerEntries';
 
@@ -23,6 +26,9 @@ function DrawerHeader(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { formatDose } = useFormatters();
+  const getMedicationName = useMedicationName();
+  const { data: medication } = useCurrentMedicationQuery();
   return (
     <Row style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>
       <HeaderGradient />
@@ -31,6 +37,11 @@ function DrawerHeader(): ReactElement {
         <Text variant="title" color="onHeader">
           {t('common.appName')}
         </Text>
+        {medication && (
+          <Text variant="caption" color="onHeader" numberOfLines={2}>
+            {[getMedicationName(medication), formatDose(medication.currentDoseMg)].join(' · ')}
+          </Text>
+        )}
       </Column>
     </Row>
   );

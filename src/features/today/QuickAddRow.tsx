@@ -9,10 +9,13 @@ import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { DoseSheet } from '@/features/doses/DoseSheet';
 import { AddMealSheet } from '@/features/meals/AddMealSheet';
+import { useCurrentMedicationQuery } from '@/features/medication/useMedications';
 import { useSheet } from '@/features/overlays/useSheet';
 import { SymptomSheet } from '@/features/symptoms/SymptomSheet';
 import { getGlassMl, useAddWater } from '@/features/water/useWater';
+import { WeightSheet } from '@/features/weight/WeightSheet';
 import { useFormatters } from '@/i18n/useFormatters';
 
 export function QuickAddRow(): ReactElement {
@@ -21,10 +24,24 @@ export function QuickAddRow(): ReactElement {
   const { units, formatVolume } = useFormatters();
   const { openSheet } = useSheet();
   const addWater = useAddWater();
-  const medicationForm = 'injection';
+  const medicationForm = useCurrentMedicationQuery().data?.form ?? 'injection';
   const glassMl = getGlassMl(units);
 
   const actions = [
+    {
+      label: t('common.dose'),
+      name: t('today.logDose'),
+      icon: METRIC_ICONS[medicationForm],
+      tone: 'dose',
+      onPress: () => openSheet(<DoseSheet />),
+    },
+    {
+      label: t('common.weight'),
+      name: t('today.logWeight'),
+      icon: METRIC_ICONS.weight,
+      tone: 'primary',
+      onPress: () => openSheet(<WeightSheet />),
+    },
     {
       label: t('common.meal'),
       name: t('today.logMeal'),

@@ -11,11 +11,13 @@ import { createThemedStyles, useTheme } from '@/design/theme';
 import { spacing } from '@/design/tokens';
 import { StreakPill } from '@/features/achievements/StreakPill';
 import { CoachCard } from '@/features/coach/CoachCard';
+import { NextDoseCard } from '@/features/doses/NextDoseCard';
 import { LightStatusBar } from '@/features/layout/LightStatusBar';
 import { useContentPadding } from '@/features/layout/Screen';
 import { NavigationButton } from '@/features/layout/ScreenHeader';
 import { NutritionCard } from '@/features/meals/NutritionCard';
 import { WaterTile } from '@/features/water/WaterTile';
+import { WeightTrendTile } from '@/features/weight/WeightTrendTile';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { QuickAddRow } from './QuickAddRow';
@@ -65,8 +67,10 @@ export function TodayScreen(): ReactElement {
         <FadeIn style={[styles.cards, padding]}>
           <CoachCard />
           <QuickAddRow />
+          <NextDoseCard />
           <NutritionCard />
           <Row align="stretch">
+            <WeightTrendTile />
             <WaterTile />
           </Row>
         </FadeIn>
