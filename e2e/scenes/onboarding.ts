@@ -6,7 +6,11 @@ const freshInstall = { url: '/', setup: { sample: 'empty' } } as const;
 
 export const scenes: Scene[] = [
   { name: 'onboarding-welcome', ...freshInstall },
-  ...ONBOARDING_STEP_NAMES.map((stepName): Scene => ({ name: `onboarding-${stepName}`, ...freshInstall, act: (page) => answerOnboarding(page, stepName) })),
+  ...ONBOARDING_STEP_NAMES.map((stepName): Scene => ({
+    name: `onboarding-${stepName}`,
+    ...freshInstall,
+    act: (page) => answerOnboarding(page, stepName),
+  })),
   {
     name: 'onboarding-errors',
     ...freshInstall,

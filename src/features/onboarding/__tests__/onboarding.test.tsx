@@ -40,8 +40,12 @@ test('stores the profile, the medication and the first weigh-in once for a doubl
   const { database } = await openSummaryStep();
   await pressButton('Start using Andante', { tapCount: 2 });
   // (1056.87 + 1111.25 - 235 + 5) * 1.375 - 500
-  expect(await database.select().from(profiles)).toMatchObject([{ units: 'lb', sex: 'm', heightCm: 177.8, calorieGoal: 2165, proteinTargetG: 100 }]);
-  expect(await database.select().from(medications)).toMatchObject([{ brand: 'Mounjaro', currentDoseMg: 2.5, intervalDays: 7 }]);
+  expect(await database.select().from(profiles)).toMatchObject([
+    { units: 'lb', sex: 'm', heightCm: 177.8, calorieGoal: 2165, proteinTargetG: 100 },
+  ]);
+  expect(await database.select().from(medications)).toMatchObject([
+    { brand: 'Mounjaro', currentDoseMg: 2.5, intervalDays: 7 },
+  ]);
   expect(await database.select().from(weights)).toMatchObject([{ weightKg: 233 * 0.45359237 }]);
 });
 

@@ -7,7 +7,11 @@ import { buildWeight } from '@dev/testing/builders';
 import { pressButton, pressRadio, renderApp, typeText } from '@dev/testing/renderApp';
 
 function renderSettings(profile) {
-  return renderApp({ url: '/settings', profile, seed: (database) => database.insert(weights).values(buildWeight()) });
+  return renderApp({
+    url: '/settings',
+    profile,
+    seed: (database) => database.insert(weights).values(buildWeight()),
+  });
 }
 
 test('a change of program recomputes the calorie goal', async () => {
@@ -30,7 +34,10 @@ test('regression 3: a goal weight in lb is converted once and sets the protein t
   await pressButton('Goal weight');
   await typeText('Goal weight', '150');
   await pressButton('Save');
-  expect(await getProfile(database)).toMatchObject({ goalWeightKg: 150 * 0.45359237, proteinTargetG: 80 });
+  expect(await getProfile(database)).toMatchObject({
+    goalWeightKg: 150 * 0.45359237,
+    proteinTargetG: 80,
+  });
 });
 
 test('an untouched height in feet and inches keeps its centimeters', async () => {

@@ -21,7 +21,10 @@ function renderCrashingScreen() {
   symptomHooks.useRecentSymptoms.mockImplementation(() => {
     throw new Error('injected render error');
   });
-  return renderApp({ url: '/symptoms', seed: (database) => database.insert(symptoms).values(buildSymptom()) });
+  return renderApp({
+    url: '/symptoms',
+    seed: (database) => database.insert(symptoms).values(buildSymptom()),
+  });
 }
 
 test('a render error shows a screen that exports a backup', async () => {
@@ -38,8 +41,14 @@ test('a retry after a render error leaves the screen that failed', async () => {
 
 test('a failure to create the services offers a retry', async () => {
   jest.useFakeTimers();
-  const createServices = jest.fn(createTestServices).mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
-  render(<Startup createServices={createServices}><Text>routes</Text></Startup>);
+  const createServices = jest
+    .fn(createTestServices)
+    .mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+  render(
+    <Startup createServices={createServices}>
+      <Text>routes</Text>
+    </Startup>,
+  );
   await pressButton('Try again');
   expect(screen.getByText('routes')).toBeOnTheScreen();
 });
