@@ -2,8 +2,8 @@ import { SYMPTOM_TYPES, type SymptomType } from '@/core/entities';
 import { getAnalysisRange, type InsightLog } from '@/core/insights/logDays';
 import { listDates } from '@/core/localDate';
 
-import { createRandom, type Random } from '../samples/random';
 import { TEST_TODAY } from './builders';
+import { createRandom, type Random } from '../samples/random';
 
 const SEED = 1;
 const PROTEIN_TARGET_G = 85;

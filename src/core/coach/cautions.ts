@@ -1,13 +1,21 @@
 import type { DailyNutrition } from '../dailyTotals';
 import { removeFloatError } from '../numbers';
-import { isGoalBelowHealthyBmi } from '../weight/goalProjection';
 import type { CoachFacts } from './coachFacts';
+import { EVENING_START_HOUR } from './situation';
+import { getRangeEndingOn } from '../localDate';
+import { isGoalBelowHealthyBmi } from '../weight/goalProjection';
+import { calculateWeightRate } from '../weight/weightRate';
+import { filterDailyWeights } from '../weight/weightTrend';
 
 const FAST_LOSS_KG_PER_WEEK = 1.5;
+/** Reveals a sudden drop that the five-week rate would dilute. Holds three weekly weigh-ins. */
+const RECENT_DAY_COUNT = 15;
 
 /** Returns the weekly loss, as a positive number, only when it is very fast. */
-export function getFastLossKg({ kgPerWeek }: CoachFacts): number | null {
-  const lossKg = removeFloatError(-(kgPerWeek ?? 0));
+export function getFastLossKg({ kgPerWeek, dailyWeights, today }: CoachFacts): number | null {
+  const recentDays = filterDailyWeights(dailyWeights, getRangeEndingOn(today, RECENT_DAY_COUNT));
+  const recentKgPerWeek = calculateWeightRate(recentDays, today)?.kgPerWeek;
+  const lossKg = removeFloatError(-Math.min(kgPerWeek ?? 0, recentKgPerWeek ?? 0));
   return lossKg > FAST_LOSS_KG_PER_WEEK ? lossKg : null;
 }
 
@@ -26,10 +34,17 @@ export function wasYesterdayUnderFloor(facts: CoachFacts): boolean {
   return listDaysUnderFloor(facts).some((day) => day.localDate === facts.yesterday);
 }
 
+/** False until the evening, and for a day without meals, whose intake is unknown. */
+export function isTodayEndingUnderFloor(facts: CoachFacts): boolean {
+  const { hour, todayMeals, todayNutrition } = facts;
+  return hour >= EVENING_START_HOUR && todayMeals.length > 0 && isUnderFloor(facts, todayNutrition);
+}
+
 /** True when praise could encourage eating too little or losing too much. */
 export function isPraiseUnsafe(facts: CoachFacts): boolean {
   return (
     getFastLossKg(facts) !== null ||
+    isTodayEndingUnderFloor(facts) ||
     wasYesterdayUnderFloor(facts) ||
     isGoalBelowHealthyBmi(facts.profile)
   );

@@ -4,8 +4,6 @@ import type { DoseEntry, Food, MealEntry, Medication, Profile, SymptomEntry } fr
 import {
   addDays,
   countDaysBetween,
-  DAYS_PER_WEEK,
-  getRangeEndingOn,
   toLocalDate,
   type DateRange,
   type LocalDate,
@@ -14,10 +12,7 @@ import { sumNutrition, type Nutrition } from '../meals/nutrition';
 import { calculateProteinPacing, type ProteinPacing } from '../meals/proteinPacing';
 import { CALORIE_FLOORS } from '../profile/targets';
 import { calculateWeightRate } from '../weight/weightRate';
-import { calculateTrend, filterDailyWeights } from '../weight/weightTrend';
-
-/** The days, ending today, of which the coach reads weights. */
-export const RECENT_WEIGHT_DAY_COUNT = 3 * DAYS_PER_WEEK;
+import { calculateTrend } from '../weight/weightTrend';
 
 /** The bounded part of the log that the coach reads. Lists by date are ordered oldest first. */
 export interface CoachLog {
@@ -34,6 +29,7 @@ export interface CoachLog {
   dailyNutrition: readonly DailyNutrition[];
   dailyWater: readonly DailyWater[];
   symptoms: readonly SymptomEntry[];
+  /** The days that `calculateWeightRate` reads. */
   dailyWeights: readonly DailyWeight[];
   firstWeightKg: number | null;
   /** The latest run of days with an entry, which may have ended. */
@@ -61,8 +57,6 @@ export function deriveCoachFacts(log: CoachLog): CoachFacts {
   const { now, profile, dailyWeights, todayMeals } = log;
   const today = toLocalDate(now);
   const hour = now.getHours();
-  const recentRange = getRangeEndingOn(today, RECENT_WEIGHT_DAY_COUNT);
-  const rate = calculateWeightRate(filterDailyWeights(dailyWeights, recentRange), today);
   return {
     ...log,
     today,
@@ -74,7 +68,7 @@ export function deriveCoachFacts(log: CoachLog): CoachFacts {
     todayNutrition: sumNutrition(todayMeals),
     pacing: calculateProteinPacing(todayMeals, profile.proteinTargetG, hour),
     trendKg: calculateTrend(dailyWeights, today),
-    kgPerWeek: rate?.kgPerWeek ?? null,
+    kgPerWeek: calculateWeightRate(dailyWeights, today)?.kgPerWeek ?? null,
     hasWeighInToday: dailyWeights.some((day) => day.localDate === today),
   };
 }

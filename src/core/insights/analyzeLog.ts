@@ -1,8 +1,8 @@
 import type { Insight } from '../entities';
-import { detectPlateau, PLATEAU_DAY_COUNT } from '../weight/plateau';
 import { calculateLowProteinG } from './candidates';
 import { findPatterns } from './findPatterns';
 import { buildLogDays, countLoggedDays, type InsightLog, type LogDay } from './logDays';
+import { detectPlateau, PLATEAU_DAY_COUNT } from '../weight/plateau';
 
 /** An insight that the log supports now, without its stored fields. */
 export type Finding = Pick<Insight, 'kind' | 'symptomType' | 'figures' | 'evidenceDays'>;

@@ -1,7 +1,8 @@
 import { STREAK_BADGE_DAY_COUNTS } from '@/core/achievements/badges';
-import { RECENT_WEIGHT_DAY_COUNT, type CoachLog } from '@/core/coach/coachFacts';
+import type { CoachLog } from '@/core/coach/coachFacts';
 import { getRangeEndingOn, type LocalDate } from '@/core/localDate';
 import { getMuscleGaugeRange } from '@/core/meals/muscleGauge';
+import { RATE_DAY_COUNT } from '@/core/weight/weightRate';
 import type { Database } from '@/db/database';
 import {
   listDailyNutrition,
@@ -27,7 +28,7 @@ export async function loadCoachLog(database: Database, today: LocalDate): Promis
   const medication = await getCurrentMedication(database);
   if (!medication) throw new Error('loadCoachLog requires a current medication');
   const weekRange = getMuscleGaugeRange(today);
-  const weightRange = getRangeEndingOn(today, RECENT_WEIGHT_DAY_COUNT);
+  const weightRange = getRangeEndingOn(today, RATE_DAY_COUNT);
   const streakRange = getRangeEndingOn(today, STREAK_WINDOW_DAY_COUNT);
   return {
     medication,

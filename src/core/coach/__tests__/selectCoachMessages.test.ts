@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { buildDose, buildFood, buildMeal, TEST_TODAY } from '@dev/testing/builders';
 import {
   buildCoachLog,
@@ -6,7 +8,6 @@ import {
   COACH_CASES,
   type CoachCase,
 } from '@dev/testing/coachCases';
-import fc from 'fast-check';
 
 import { addDays, toDateAtTime } from '../../localDate';
 import { selectCoachMessages, SITUATIONS, type CoachMessage } from '../selectCoachMessages';
@@ -53,6 +54,7 @@ test('puts a severe symptom before everything else', () => {
 test.each<[string, CoachCase]>([
   ['very fast loss', { dailyWeights: buildWeeklyWeights(73, 69), firstWeightKg: 76 }],
   ['a day under the floor', { dailyNutrition: buildPastNutrition(1, 1199) }],
+  ['an evening under the floor', COACH_CASES.underFloorToday],
   ['a goal below BMI 18.5', COACH_CASES.goalTooLow],
 ])('never celebrates with %s', (_, caution) => {
   fc.assert(
@@ -61,6 +63,14 @@ test.each<[string, CoachCase]>([
       expect(moods).not.toContain('celebrating');
     }),
   );
+});
+
+test('warns of a sudden drop after weeks of slow loss', () => {
+  const dailyWeights = buildWeeklyWeights(94, 94, 94, 92, 90);
+  expect(selectMessages({ dailyWeights })[0]).toMatchObject({
+    id: 'fastLoss',
+    figures: { weightKg: 2 },
+  });
 });
 
 test("names the user's most frequent food that covers the remaining protein", () => {

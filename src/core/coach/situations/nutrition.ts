@@ -1,6 +1,6 @@
 import { calculateMuscleGauge } from '../../meals/muscleGauge';
-import { isUnderFloor, wasYesterdayUnderFloor } from '../cautions';
-import { AFTERNOON_START_HOUR, EVENING_START_HOUR, type Situation } from '../situation';
+import { isTodayEndingUnderFloor, isUnderFloor, wasYesterdayUnderFloor } from '../cautions';
+import { AFTERNOON_START_HOUR, type Situation } from '../situation';
 
 /** A food with less protein than this in a serving is not worth suggesting. */
 const MIN_SUGGESTED_PROTEIN_G = 10;
@@ -11,12 +11,7 @@ export const UNDER_FLOOR_SITUATIONS = [
     topic: 'nutrition',
     mood: 'caring',
     action: 'logMeal',
-    match: (facts) =>
-      facts.hour >= EVENING_START_HOUR &&
-      facts.todayMeals.length > 0 &&
-      isUnderFloor(facts, facts.todayNutrition)
-        ? { kcal: facts.floorKcal }
-        : null,
+    match: (facts) => (isTodayEndingUnderFloor(facts) ? { kcal: facts.floorKcal } : null),
   },
   {
     id: 'underFloorYesterday',

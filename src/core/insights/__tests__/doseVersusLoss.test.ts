@@ -1,5 +1,6 @@
-import { buildMedication } from '@dev/testing/builders';
 import fc from 'fast-check';
+
+import { buildMedication } from '@dev/testing/builders';
 
 import type { DosePeriod } from '../../doses/dosePeriods';
 import { addDays } from '../../localDate';

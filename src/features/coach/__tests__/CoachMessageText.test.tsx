@@ -1,5 +1,3 @@
-import { buildCoachLog, COACH_CASES } from '@dev/testing/coachCases';
-import { createTestFormatters } from '@dev/testing/createTestFormatters';
 import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
@@ -7,6 +5,8 @@ import { selectCoachMessages, type CoachMessage } from '@/core/coach/selectCoach
 import { createI18n } from '@/i18n/createI18n';
 import { resolveLocale } from '@/i18n/resolveLocale';
 import { FormattersContext } from '@/i18n/useFormatters';
+import { buildCoachLog, COACH_CASES } from '@dev/testing/coachCases';
+import { createTestFormatters } from '@dev/testing/createTestFormatters';
 
 import { CoachMessageText } from '../CoachMessageText';
 

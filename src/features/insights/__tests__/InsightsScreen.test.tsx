@@ -1,5 +1,3 @@
-import { buildDose, buildWater, buildWeight, TEST_TODAY } from '@dev/testing/builders';
-import { renderApp, settleApp } from '@dev/testing/renderApp';
 import { act, screen } from 'expo-router/testing-library';
 
 import { EXPOSURES } from '@/core/insights/candidates';
@@ -7,6 +5,8 @@ import { addDays, getRangeEndingOn, listDates } from '@/core/localDate';
 import type { Database } from '@/db/database';
 import { deleteDose } from '@/db/repositories/doseRepository';
 import { doses, symptoms, water, weights } from '@/db/schema';
+import { buildDose, buildWater, buildWeight, TEST_TODAY } from '@dev/testing/builders';
+import { renderApp, settleApp } from '@dev/testing/renderApp';
 
 import { PATTERN_TITLE_KEYS } from '../patternTitles';
 

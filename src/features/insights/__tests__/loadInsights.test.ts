@@ -1,11 +1,10 @@
-import { openNodeDatabase } from '@dev/node/openNodeDatabase';
-import { loadSampleLog, type SampleLogName } from '@dev/samples/loadSampleLog';
-import { TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
-
 import type { ObservableDatabase } from '@/db/database';
 import { getEntitlement } from '@/db/repositories/entitlementRepository';
 import { replaceInsights } from '@/db/repositories/insightRepository';
 import { symptoms } from '@/db/schema';
+import { openNodeDatabase } from '@dev/node/openNodeDatabase';
+import { loadSampleLog, type SampleLogName } from '@dev/samples/loadSampleLog';
+import { TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
 
 import { loadDoseLevels, loadInsights } from '../loadInsights';
 
