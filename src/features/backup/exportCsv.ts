@@ -16,6 +16,7 @@ import { listMedications } from '@/db/repositories/medicationRepository';
 import { listSymptoms } from '@/db/repositories/symptomRepository';
 import { listWater } from '@/db/repositories/waterRepository';
 import { listWeights } from '@/db/repositories/weightRepository';
+import { getMedicationName } from '@/features/medication/medicationText';
 import { getTemporaryLocation } from '@/services/files/fileLocations';
 import type { Services } from '@/services/services';
 
@@ -38,9 +39,16 @@ function roundCell(value: number): number {
 const TABLE_LOADERS: Record<CsvLogName, LoadTable> = {
   async doses(database, t) {
     const medications = await listMedications(database);
-    const namesById = new Map(medications.map(({ id, brand }) => [id, brand]));
+    const namesById = new Map(
+      medications.map((medication) => [medication.id, getMedicationName(t, medication)]),
+    );
     return {
-      headers: [t('backup.csv.medication'), `${t('common.dose')} (mg)`, t('backup.csv.site'), t('forms.note')],
+      headers: [
+        t('backup.csv.medication'),
+        `${t('common.dose')} (mg)`,
+        t('backup.csv.site'),
+        t('forms.note'),
+      ],
       rows: (await listDoses(database, ALL_DATES)).map((dose) => [
         dose.localDate,
         dose.takenAt,
@@ -60,7 +68,13 @@ const TABLE_LOADERS: Record<CsvLogName, LoadTable> = {
     ]),
   }),
   meals: async (database, t) => ({
-    headers: [t('common.meal'), t('backup.csv.food'), t('backup.csv.servings'), `${t('common.calories')} (kcal)`, `${t('common.protein')} (g)`],
+    headers: [
+      t('common.meal'),
+      t('backup.csv.food'),
+      t('backup.csv.servings'),
+      `${t('common.calories')} (kcal)`,
+      `${t('common.protein')} (g)`,
+    ],
     rows: (await listMeals(database, ALL_DATES)).map((meal) => [
       meal.localDate,
       meal.date,
@@ -89,7 +103,11 @@ const TABLE_LOADERS: Record<CsvLogName, LoadTable> = {
   }),
   victories: async (database, t) => ({
     headers: [t('forms.note')],
-    rows: (await listVictories(database)).map(({ localDate, date, text }) => [localDate, date, text]),
+    rows: (await listVictories(database)).map(({ localDate, date, text }) => [
+      localDate,
+      date,
+      text,
+    ]),
   }),
 };
 

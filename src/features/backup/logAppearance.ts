@@ -10,6 +10,6 @@ export const LOG_APPEARANCE = {
   meals: { labelKey: 'shell.screens.meals', icon: METRIC_ICONS.meal, tone: 'protein' },
   water: { labelKey: 'common.water', icon: METRIC_ICONS.water, tone: 'water' },
   symptoms: { labelKey: 'shell.screens.symptoms', icon: METRIC_ICONS.symptom, tone: 'symptom' },
-  victories: { labelKey: 'backup.victories', icon: Trophy, tone: 'neutral' },
+  victories: { labelKey: 'achievements.victories.title', icon: Trophy, tone: 'neutral' },
   photos: { labelKey: 'shell.screens.photos', icon: Images, tone: 'neutral' },
 } as const satisfies Record<LogName, object>;

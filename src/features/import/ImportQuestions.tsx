@@ -37,7 +37,11 @@ function ChipQuestion<Value extends string | number>(props: ChipGroupProps<Value
 }
 
 /** Asks what the file leaves open, with the file's own values as the options. */
-export function ImportQuestions({ analysis, answers, onChange }: ImportQuestionsProps): ReactElement {
+export function ImportQuestions({
+  analysis,
+  answers,
+  onChange,
+}: ImportQuestionsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatNumber, formatQuantity } = useFormatters();
   const { dateOrders, unitlessWeight, medicationChoices } = analysis;
@@ -52,7 +56,12 @@ export function ImportQuestions({ analysis, answers, onChange }: ImportQuestions
             options={dateOrders.map(({ order, example }) => ({
               value: order,
               title: t(`importer.dateOrders.${order}`),
-              description: example ? t('importer.dateExample', { text: example.text, date: formatDate(example.localDate) }) : undefined,
+              description: example
+                ? t('importer.dateExample', {
+                    text: example.text,
+                    date: formatDate(example.localDate),
+                  })
+                : undefined,
             }))}
             value={answers.dateOrder}
             onChange={(dateOrder) => onChange({ ...answers, dateOrder })}
@@ -76,11 +85,14 @@ export function ImportQuestions({ analysis, answers, onChange }: ImportQuestions
           label={t('importer.questions.medication', { name })}
           options={options.map((option, index) => ({
             value: index,
-            label: findProduct(option) ? option.brand : t('medication.other'),
+            label: findProduct(option) ? option.brand : t('medication.custom'),
           }))}
           value={answers.medicationIndexes?.[key]}
           onChange={(index) =>
-            onChange({ ...answers, medicationIndexes: { ...answers.medicationIndexes, [key]: index } })
+            onChange({
+              ...answers,
+              medicationIndexes: { ...answers.medicationIndexes, [key]: index },
+            })
           }
         />
       ))}
