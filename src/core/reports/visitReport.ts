@@ -1,6 +1,7 @@
 import type { DailyWeight } from '../dailyTotals';
 import { listDosePeriods, type DosePeriod } from '../doses/dosePeriods';
 import type { DoseEntry, Medication, SymptomEntry } from '../entities';
+import { summarizeDoseLevels } from '../insights/doseVersusLoss';
 import {
   addDays,
   countDaysBetween,
@@ -21,6 +22,11 @@ export interface WeightChange {
   changeRatio: number;
 }
 
+export interface ReportedPeriod extends DosePeriod {
+  /** Negative for a loss. Null when less than a week is held or measured. */
+  kgPerWeek: number | null;
+}
+
 export interface ReportedDose extends DoseEntry {
   medication: Medication;
 }
@@ -36,7 +42,7 @@ export interface VisitReport {
   /** Null with fewer than two days of weigh-ins. */
   weightChange: WeightChange | null;
   trendPoints: TrendPoint[];
-  dosePeriods: DosePeriod[];
+  dosePeriods: ReportedPeriod[];
   /** The calendar weeks from the first to the last that has an entry. */
   weeks: RangeSummary[];
   /** Omits daily doses without a note, which would fill a page for each six weeks. */
@@ -58,10 +64,14 @@ function calculateWeightChange(days: readonly DailyWeight[]): WeightChange | nul
   return { first, last, changeKg, changeRatio: changeKg / first.weightKg };
 }
 
-function listPeriodsInRange(log: ReportLog, range: DateRange): DosePeriod[] {
+function listPeriodsInRange(log: ReportLog, range: DateRange): ReportedPeriod[] {
   return listDosePeriods(log.doses, log.medications, range.endDate)
     .filter((period) => period.endDate > range.startDate || period.startDate >= range.startDate)
-    .map((period) => ({ ...period, ...intersectRanges(period, range) }));
+    .map((period) => ({ ...period, ...intersectRanges(period, range) }))
+    .map((period) => {
+      const [{ kgPerWeek }] = summarizeDoseLevels([period], log.dailyWeights);
+      return { ...period, kgPerWeek };
+    });
 }
 
 function listLoggedWeeks(

@@ -6,12 +6,11 @@ import type { Database } from '../database';
 import { photos } from '../schema';
 
 /** Newest first. */
-export function listRecentPhotos(database: Database, limit: number): Promise<Photo[]> {
+export function listPhotos(database: Database): Promise<Photo[]> {
   return database
     .select()
     .from(photos)
     .orderBy(desc(photos.localDate), desc(photos.date))
-    .limit(limit)
     .all();
 }
 

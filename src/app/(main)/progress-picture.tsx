@@ -1,0 +1,1 @@
+export { ProgressPictureScreen as default } from '@/features/photos/ProgressPictureScreen';

@@ -1,0 +1,1 @@
+export { VisitReportScreen as default } from '@/features/reports/VisitReportScreen';
