@@ -2,6 +2,7 @@ import type { RangeSummary } from '@/core/reports/rangeSummary';
 import type { VisitReport } from '@/core/reports/visitReport';
 import type { WeeklyReport } from '@/core/reports/weeklyReport';
 import type { Tone } from '@/design/colors';
+import { describeInterval, getMedicationName } from '@/features/medication/medicationText';
 
 import type { ReportContext } from './reportContext';
 import {
@@ -75,16 +76,15 @@ export function describeWeeklyReport(
   };
 }
 
-function describeLatestDose({ t, formatters, getMedicationName }: ReportContext, report: VisitReport): KeyFigure {
+function describeLatestDose({ t, formatters }: ReportContext, report: VisitReport): KeyFigure {
   const figure = { label: t('reports.visit.latestDose'), tone: 'dose' } as const;
   const period = report.dosePeriods.at(-1);
   if (!period) return { ...figure, value: MISSING_VALUE, details: [t('reports.noneLogged')] };
   const { medication, doseMg } = period;
-  const count = medication.intervalDays;
   return {
     ...figure,
     value: formatters.formatDose(doseMg),
-    details: [getMedicationName(medication), count === 1 ? t('medication.daily') : t('medication.interval', { count })],
+    details: [getMedicationName(t, medication), describeInterval(t, medication.intervalDays)],
   };
 }
 

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Profile } from '@/core/entities';
-import type { GetMedicationName } from '@/features/medication/useMedicationName';
 import type { Formatters } from '@/i18n/formatters';
 
 /** What a report needs, apart from its figures, to be written in the user's language and units. */
@@ -10,5 +9,4 @@ export interface ReportContext {
   formatters: Formatters;
   direction: 'ltr' | 'rtl';
   profile: Profile;
-  getMedicationName: GetMedicationName;
 }

@@ -7,7 +7,6 @@ import type { VisitReport } from '@/core/reports/visitReport';
 import type { WeeklyReport } from '@/core/reports/weeklyReport';
 import { getFirstLogDate } from '@/db/repositories/reportRepository';
 import { useDatabaseQuery } from '@/features/data/useDatabaseQuery';
-import { useMedicationName } from '@/features/medication/useMedicationName';
 import { useProfile } from '@/features/profile/useProfile';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useServices } from '@/services/useServices';
@@ -19,7 +18,7 @@ const REPORT_TABLES = ['doses', 'medications', 'weights', 'meals', 'water', 'sym
 
 export function useReportContext(): ReportContext {
   const { t, i18n } = useTranslation();
-  return { t, formatters: useFormatters(), direction: i18n.dir(), profile: useProfile(), getMedicationName: useMedicationName() };
+  return { t, formatters: useFormatters(), direction: i18n.dir(), profile: useProfile() };
 }
 
 export function useDefaultPaperSize(): PaperSize {

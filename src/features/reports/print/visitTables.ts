@@ -2,6 +2,7 @@ import type { Medication } from '@/core/entities';
 import type { LocalDate } from '@/core/localDate';
 import { html, type Markup } from '@/core/reports/html';
 import type { ReportedDose, ReportedPeriod, ReportedSymptom } from '@/core/reports/visitReport';
+import { getMedicationName } from '@/features/medication/medicationText';
 import { getSeverityName } from '@/features/symptoms/severity';
 
 import type { ReportContext } from '../reportContext';
@@ -17,19 +18,23 @@ function createDateColumn({ t, formatters }: ReportContext): TableColumn<{ local
 }
 
 function createNotesColumn({ t }: ReportContext): TableColumn<{ notes: string }> {
-  return { heading: t('forms.note'), kind: 'notes', renderCell: ({ notes }) => renderUserText(notes) };
+  return {
+    heading: t('forms.note'),
+    kind: 'notes',
+    renderCell: ({ notes }) => renderUserText(notes),
+  };
 }
 
 function createDoseColumn({
   t,
   formatters,
-  getMedicationName,
 }: ReportContext): TableColumn<{ medication: Medication; doseMg: number }> {
   return {
     heading: t('medication.title'),
     kind: 'text',
     renderCell: ({ medication, doseMg }) =>
-      html`${renderUserText(getMedicationName(medication))} <b>${formatters.formatDose(doseMg)}</b>`,
+      html`${renderUserText(getMedicationName(t, medication))}
+        <b>${formatters.formatDose(doseMg)}</b>`,
   };
 }
 
