@@ -1,6 +1,8 @@
+import { toLocalDate } from '@/core/localDate';
 import type { Database } from '@/db/database';
 import { insertRows } from '@/db/insertRows';
 import * as schema from '@/db/schema';
+import { reconcileBadges } from '@/features/achievements/reconcileBadges';
 
 import { generateSampleLog } from './generateSampleLog';
 import { DAILY_PILL, NEW_USER, TWELVE_WEEKS, TWENTY_YEARS, TWO_YEARS } from './personas';
@@ -31,5 +33,8 @@ export function loadSampleLog(database: Database, name: SampleLogName, now: Date
     for (const tableName of Object.keys(log) as (keyof typeof log)[]) {
       await insertRows(transaction, schema[tableName], log[tableName]);
     }
+    // The person has already seen these badges, so the app does not celebrate them at launch.
+    let badgeCount = 0;
+    await reconcileBadges(transaction, toLocalDate(now), () => `badge-${++badgeCount}`);
   });
 }

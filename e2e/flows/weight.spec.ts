@@ -27,7 +27,9 @@ async function dragHorizontally(page: Page, element: Locator, distance: number):
   await waitUntilSettled(page);
 }
 
-test('acceptance 2: a weigh-in 3 kg lower changes the calorie goal to match the formula', async ({ page }) => {
+test('acceptance 2: a weigh-in 3 kg lower changes the calorie goal to match the formula', async ({
+  page,
+}) => {
   await openApp(page, '/weight', { sample: 'new_user', profile: { program: 'moderate' } });
   // (10 × 98.4 + 6.25 × 168 − 5 × 42 − 161) × 1.375 − 500
   await expect(page.getByText('1,787', { exact: true })).toBeVisible();
@@ -36,7 +38,9 @@ test('acceptance 2: a weigh-in 3 kg lower changes the calorie goal to match the 
   await expect(page.getByText('1,745', { exact: true })).toBeVisible();
 });
 
-test('acceptance 8: 14 days of weigh-ins within ±0.1 kg show the plateau banner', async ({ page }) => {
+test('acceptance 8: 14 days of weigh-ins within ±0.1 kg show the plateau banner', async ({
+  page,
+}) => {
   test.slow();
   await openApp(page, '/weight', { sample: 'new_user' });
   await expect(page.getByText('7-day average')).toBeVisible();
@@ -50,7 +54,8 @@ test('acceptance 8: 14 days of weigh-ins within ±0.1 kg show the plateau banner
 
 test('a weigh-in from Today takes two taps and the number', async ({ page }) => {
   await openApp(page);
-  await pressButton(page, /^(Log weight|Weight)$/);
+  await pressButton(page, 'Log your weight');
+  await expect(getWeightInput(page)).toBeFocused();
   await page.keyboard.type('87.2');
   await pressButton(page, 'Save weigh-in');
   await page.goto('/weight');

@@ -1,43 +1,50 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import type { WeightEntry } from '@/core/entities';
 import { toTimestamp } from '@/core/localDate';
+import { getLatestWeight } from '@/db/repositories/weightRepository';
 import { FormTimestampField } from '@/features/forms/fields';
 import { FormSheet } from '@/features/forms/FormSheet';
 import { useFieldSchemas } from '@/features/forms/useFieldSchemas';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { LoadedSheet } from '@/features/overlays/LoadedSheet';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useServices } from '@/services/useServices';
 
 import { useWeightInput } from './useWeightInput';
-import { useLatestWeightQuery, useWeightMutations } from './useWeights';
+import { useWeightMutations } from './useWeights';
 import { WeightField } from './WeightField';
 
+/** Longer than the sheet's opening animation, which a focus would displace. */
+const FOCUS_DELAY_MS = 320;
+
 interface WeightFormProps {
-  entry: WeightEntry | undefined;
-  /** The newest weigh-in, with which a new one starts. */
-  latestKg: number | undefined;
+  entry?: WeightEntry;
+  /** The weight of `entry`, or else that of the newest weigh-in. */
+  initialKg: number | undefined;
 }
 
 /** Adds a weigh-in, or edits `entry`. */
-export function WeightSheet({ entry }: { entry?: WeightEntry }): ReactElement | null {
-  const { data: latestEntry, isPending } = useLatestWeightQuery();
-  // The form reads its default values once, so it waits for them.
-  if (isPending) return null;
-  return <WeightForm entry={entry} latestKg={latestEntry?.weightKg} />;
+export function WeightSheet({ entry }: { entry?: WeightEntry }): ReactElement {
+  const { t } = useTranslation();
+  if (entry) return <WeightForm entry={entry} initialKg={entry.weightKg} />;
+  return (
+    <LoadedSheet title={t('weight.add')} load={getLatestWeight}>
+      {(latestEntry) => <WeightForm initialKg={latestEntry?.weightKg} />}
+    </LoadedSheet>
+  );
 }
 
-function WeightForm({ entry, latestKg }: WeightFormProps): ReactElement {
+function WeightForm({ entry, initialKg }: WeightFormProps): ReactElement {
   const { t } = useTranslation();
   const { units, formatWeight, formatWeightChange } = useFormatters();
   const { clock, createId } = useServices();
   const { saveEntry, deleteEntry } = useWeightMutations();
   const { timestampSchema } = useFieldSchemas();
   const { createSchema, formatText } = useWeightInput(units);
-  const [initialKg] = useState(entry?.weightKg ?? latestKg);
   const weightSchema = createSchema(entry?.weightKg);
   const form = useSchemaForm(z.object({ weightKg: weightSchema, timestamp: timestampSchema }), {
     weightKg: initialKg === undefined ? '' : formatText(initialKg),
@@ -50,7 +57,9 @@ function WeightForm({ entry, latestKg }: WeightFormProps): ReactElement {
 
   // iOS applies `selectTextOnFocus` to a call of `focus`, but not to `autoFocus`.
   useEffect(() => {
-    if (!entry) setFocus('weightKg');
+    if (entry) return;
+    const timer = setTimeout(() => setFocus('weightKg'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [entry, setFocus]);
 
   function getHint(): string | undefined {

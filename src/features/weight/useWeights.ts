@@ -1,15 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WeightEntry } from '@/core/entities';
 import type { ChartSeries, ChartSpan } from '@/core/weight/chartSeries';
-import {
-  deleteWeight,
-  getLatestWeight,
-  listRecentWeights,
-  saveWeight,
-} from '@/db/repositories/weightRepository';
+import { deleteWeight, listRecentWeights, saveWeight } from '@/db/repositories/weightRepository';
 import { useToday } from '@/features/data/clock';
 import { useDatabaseQuery } from '@/features/data/useDatabaseQuery';
 import { useEntryMutations, type EntryMutations } from '@/features/data/useEntryMutations';
@@ -20,16 +14,6 @@ import { loadWeightSummary, type WeightSummary } from './loadWeightSummary';
 
 export function useRecentWeights(): RecentEntries<WeightEntry> {
   return useRecentEntriesQuery('recentWeights', ['weights'], listRecentWeights);
-}
-
-/** Each mount loads anew: a cached, outdated weight must not become a form's default. */
-export function useLatestWeightQuery(): UseQueryResult<WeightEntry | null> {
-  const mountId = useId();
-  return useDatabaseQuery({
-    key: ['latestWeight', mountId],
-    tables: ['weights'],
-    load: getLatestWeight,
-  });
 }
 
 export function useWeightSummaryQuery(): UseQueryResult<WeightSummary | null> {

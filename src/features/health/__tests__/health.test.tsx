@@ -54,7 +54,11 @@ test('an empty first import from Apple Health explains where to check access', a
 });
 
 test('a failed sync shows a message until a retry succeeds', async () => {
-  const { healthStore } = await renderApp({ url, profile: { healthSyncIn: true }, modes: { healthStore: 'failing' } });
+  const { healthStore } = await renderApp({
+    url,
+    profile: { healthSyncIn: true },
+    modes: { healthStore: 'failing' },
+  });
   expect(screen.getByText(/didn’t respond/)).toBeOnTheScreen();
   healthStore.control.setMode('granted');
   await pressButton('Sync now');

@@ -19,7 +19,10 @@ async function openWeightLog(weightsByDaysAgo: number[][]): Promise<Database> {
 }
 
 test('the first trend value includes the days before the range', async () => {
-  const database = await openWeightLog([[35, 92], [29, 90]]);
+  const database = await openWeightLog([
+    [35, 92],
+    [29, 90],
+  ]);
   const { points } = await loadChartSeries(database, '1M', TEST_TODAY);
   expect(points).toMatchObject([{ weightKg: 90, trendKg: 91 }]);
 });
@@ -30,7 +33,9 @@ test('a range without weigh-ins has no points', async () => {
 });
 
 test('twenty years are downsampled to at most 120 points, and start at the first weigh-in', async () => {
-  const database = await openWeightLog(Array.from({ length: 7305 }, (_, daysAgo) => [daysAgo, 70 + daysAgo / 100]));
+  const database = await openWeightLog(
+    Array.from({ length: 7305 }, (_, daysAgo) => [daysAgo, 70 + daysAgo / 100]),
+  );
   const { points, startTrendKg } = await loadChartSeries(database, 'all', TEST_TODAY);
   expect(points.length).toBeLessThanOrEqual(120);
   expect(startTrendKg).toBeCloseTo(143.04);

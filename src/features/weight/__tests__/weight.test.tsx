@@ -86,9 +86,14 @@ test('the ruler moves the latest weight by a tenth', async () => {
 });
 
 test('a screen reader can step through the chart', async () => {
-  await openWeightScreen('kg', [buildWeight({ localDate: '2027-01-09', weightKg: 91 }), buildWeight()]);
+  await openWeightScreen('kg', [
+    buildWeight({ localDate: '2027-01-09', weightKg: 91 }),
+    buildWeight(),
+  ]);
   await decrementSlider(/^Weight chart/);
-  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^91\.0\skg, Yesterday/ });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: /^91\.0\skg, Yesterday/,
+  });
 });
 
 test('deleting the only weigh-in shows the empty state', async () => {

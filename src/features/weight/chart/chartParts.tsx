@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
-import type { DateRange } from '@/core/localDate';
+import type { DateRange, LocalDate } from '@/core/localDate';
 import {
   buildDateAxis,
   getDateFraction,
@@ -13,6 +13,7 @@ import type { ChartSeries } from '@/core/weight/chartSeries';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
+import type { DateStyle } from '@/i18n/dateFormatters';
 import { useFormatters } from '@/i18n/useFormatters';
 
 export const WEIGHT_LABEL_WIDTH = 36;
@@ -21,6 +22,8 @@ const LABEL_HEIGHT = 20;
 const DATE_LABEL_WIDTH = 72;
 const MARKER_SIZE = 14;
 const DATE_STYLES = { day: 'monthDay', month: 'monthShort', year: 'year' } as const;
+/** A label nearer to the plot's start would stick out of the card. */
+const MIN_DATE_FRACTION = 0.06;
 /** The shares of the plot's width that a dose needs for its number, and for its unit too. */
 const MIN_DOSE_VALUE_FRACTION = 0.1;
 const MIN_DOSE_UNIT_FRACTION = 0.21;
@@ -93,9 +96,13 @@ export function DateLabels({ range }: { range: DateRange }): ReactElement {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const { unit, ticks } = buildDateAxis(range);
+  const visibleTicks = ticks.filter((tick) => getDateFraction(tick, range) >= MIN_DATE_FRACTION);
+  // A month's name is ambiguous across years, so January shows its year instead.
+  const getStyle = (tick: LocalDate): DateStyle =>
+    unit === 'month' && tick.endsWith('-01-01') ? 'year' : DATE_STYLES[unit];
   return (
     <View aria-hidden style={styles.strip}>
-      {ticks.map((tick) => (
+      {visibleTicks.map((tick) => (
         <Text
           key={tick}
           variant="micro"
@@ -104,7 +111,7 @@ export function DateLabels({ range }: { range: DateRange }): ReactElement {
           isCentered
           style={[styles.dateLabel, { left: toPercentage(getDateFraction(tick, range)) }]}
         >
-          {formatDate(tick, DATE_STYLES[unit])}
+          {formatDate(tick, getStyle(tick))}
         </Text>
       ))}
     </View>
