@@ -7,7 +7,7 @@ import { Screen } from '@/features/layout/Screen';
 import { DoseLossCard } from './DoseLossCard';
 import { DoseWeekCard } from './DoseWeekCard';
 import { InsightList } from './InsightList';
-import { useDoseLevelsQuery, useInsightsQuery, useInsightStorage } from './useInsights';
+import { useDoseLevelsQuery, useInsightsQuery } from './useInsights';
 
 const INSIGHT_LIST_HEIGHT = 340;
 const DOSE_LOSS_HEIGHT = 400;
@@ -16,7 +16,6 @@ export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();
   const insightsQuery = useInsightsQuery();
   const doseLevelsQuery = useDoseLevelsQuery();
-  useInsightStorage(insightsQuery);
   const doseWeek = insightsQuery.data?.doseWeek;
 
   return (

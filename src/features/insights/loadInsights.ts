@@ -22,9 +22,11 @@ import {
   listDoseHistory,
   listInsights,
   listWeightsOnDates,
+  replaceInsights,
 } from '@/db/repositories/insightRepository';
 import { getCurrentMedication, listMedications } from '@/db/repositories/medicationRepository';
 import { listSymptoms } from '@/db/repositories/symptomRepository';
+import { logError } from '@/services/logError';
 
 export interface InsightsData {
   insights: MergedInsight[];
@@ -70,22 +72,25 @@ async function loadInsightLog(
   };
 }
 
-export async function loadInsights(
+/** Analyzes and stores in one transaction, so that no insight outlives a concurrent restore. */
+export function refreshInsights(
   database: Database,
   proteinTargetG: number,
   now: Date,
 ): Promise<InsightsData> {
-  const [log, medication, storedInsights] = await Promise.all([
-    loadInsightLog(database, proteinTargetG, toLocalDate(now)),
-    getCurrentMedication(database),
-    listInsights(database),
-  ]);
-  const { days, loggedDayCount, findings } = analyzeLog(log);
-  return {
-    insights: mergeInsights(storedInsights, findings, now),
-    loggedDayCount,
-    doseWeek: medication && summarizeDoseWeek(days, medication.intervalDays),
-  };
+  return database.transaction(async (transaction) => {
+    const log = await loadInsightLog(transaction, proteinTargetG, toLocalDate(now));
+    const medication = await getCurrentMedication(transaction);
+    const { days, loggedDayCount, findings } = analyzeLog(log);
+    const insights = mergeInsights(await listInsights(transaction), findings, now);
+    // A failed write must not hide the insights. The next refresh stores them again.
+    await replaceInsights(transaction, insights).catch(logError);
+    return {
+      insights,
+      loggedDayCount,
+      doseWeek: medication && summarizeDoseWeek(days, medication.intervalDays),
+    };
+  });
 }
 
 export async function loadDoseLevels(

@@ -1,16 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
-import { replaceInsights } from '@/db/repositories/insightRepository';
 import { useToday } from '@/features/data/clock';
 import { useDatabaseQuery } from '@/features/data/useDatabaseQuery';
 import { useProfile } from '@/features/profile/useProfile';
-import { logError } from '@/services/logError';
 import { useServices } from '@/services/useServices';
 
 import {
   loadDoseLevels,
-  loadInsights,
+  refreshInsights,
   type DoseLevelsData,
   type InsightsData,
 } from './loadInsights';
@@ -21,18 +18,10 @@ export function useInsightsQuery(): UseQueryResult<InsightsData> {
   const today = useToday();
   return useDatabaseQuery({
     key: ['insights', today, proteinTargetG],
-    tables: ['medications', 'doses', 'weights', 'meals', 'water', 'symptoms', 'insights'],
-    load: (database) => loadInsights(database, proteinTargetG, clock.getNow()),
+    // Without `insights`, which the load itself writes.
+    tables: ['medications', 'doses', 'weights', 'meals', 'water', 'symptoms'],
+    load: (database) => refreshInsights(database, proteinTargetG, clock.getNow()),
   });
-}
-
-/** Stores the loaded insights. After a failure, the next load derives and stores them again. */
-export function useInsightStorage({ data, isStale }: UseQueryResult<InsightsData>): void {
-  const { database } = useServices();
-  useEffect(() => {
-    // Stale data can predate a restore, and would overwrite the restored insights.
-    if (data && !isStale) replaceInsights(database, data.insights).catch(logError);
-  }, [database, data, isStale]);
 }
 
 export function useDoseLevelsQuery(): UseQueryResult<DoseLevelsData> {

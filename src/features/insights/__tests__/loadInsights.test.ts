@@ -1,12 +1,11 @@
 import type { ObservableDatabase } from '@/db/database';
 import { getEntitlement } from '@/db/repositories/entitlementRepository';
-import { replaceInsights } from '@/db/repositories/insightRepository';
 import { symptoms } from '@/db/schema';
 import { openNodeDatabase } from '@dev/node/openNodeDatabase';
 import { loadSampleLog, type SampleLogName } from '@dev/samples/loadSampleLog';
 import { TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
 
-import { loadDoseLevels, loadInsights } from '../loadInsights';
+import { loadDoseLevels, refreshInsights } from '../loadInsights';
 
 const NOW = new Date(TEST_NOW);
 const PROTEIN_TARGET_G = 85;
@@ -17,13 +16,9 @@ async function openSampleDatabase(name: SampleLogName): Promise<ObservableDataba
   return database;
 }
 
-async function storeInsights(database: ObservableDatabase): Promise<void> {
-  await replaceInsights(database, (await loadInsights(database, PROTEIN_TARGET_G, NOW)).insights);
-}
-
 test('the twelve-week log has exactly two patterns, and the stronger one is free', async () => {
   const database = await openSampleDatabase('twelve_weeks');
-  expect((await loadInsights(database, PROTEIN_TARGET_G, NOW)).insights).toMatchObject([
+  expect((await refreshInsights(database, PROTEIN_TARGET_G, NOW)).insights).toMatchObject([
     { kind: 'hydration', symptomType: 'fatigue', unlockedFree: true },
     { kind: 'symptom_dose', symptomType: 'nausea', unlockedFree: false },
   ]);
@@ -31,31 +26,31 @@ test('the twelve-week log has exactly two patterns, and the stronger one is free
 
 test('a daily pill has no dose week and no pattern of the dose cycle', async () => {
   const database = await openSampleDatabase('daily_pill');
-  const { insights, doseWeek } = await loadInsights(database, PROTEIN_TARGET_G, NOW);
+  const { insights, doseWeek } = await refreshInsights(database, PROTEIN_TARGET_G, NOW);
   expect(insights.map(({ kind }) => kind)).toEqual(['hydration']);
   expect(doseWeek).toBeNull();
 });
 
 test('storing insights records the free one as firstInsightId', async () => {
   const database = await openSampleDatabase('twelve_weeks');
-  await storeInsights(database);
+  await refreshInsights(database, PROTEIN_TARGET_G, NOW);
   expect((await getEntitlement(database)).firstInsightId).toBe('hydration:fatigue');
 });
 
 test('storing unchanged insights writes nothing', async () => {
   const database = await openSampleDatabase('twelve_weeks');
-  await storeInsights(database);
+  await refreshInsights(database, PROTEIN_TARGET_G, NOW);
   const onChange = jest.fn();
   database.subscribeToChanges(onChange);
-  await storeInsights(database);
+  await refreshInsights(database, PROTEIN_TARGET_G, NOW);
   expect(onChange).not.toHaveBeenCalled();
 });
 
 test('the stored free insight outlives its evidence', async () => {
   const database = await openSampleDatabase('twelve_weeks');
-  await storeInsights(database);
+  await refreshInsights(database, PROTEIN_TARGET_G, NOW);
   await database.delete(symptoms);
-  expect((await loadInsights(database, PROTEIN_TARGET_G, NOW)).insights).toMatchObject([
+  expect((await refreshInsights(database, PROTEIN_TARGET_G, NOW)).insights).toMatchObject([
     { kind: 'hydration', isSupported: false },
   ]);
 });
