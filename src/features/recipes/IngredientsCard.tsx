@@ -8,7 +8,11 @@ import { Divider, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { useFormatters } from '@/i18n/useFormatters';
 
-export function IngredientsCard({ ingredients }: { ingredients: RecipeIngredient[] }): ReactElement {
+export function IngredientsCard({
+  ingredients,
+}: {
+  ingredients: RecipeIngredient[];
+}): ReactElement {
   const { t } = useTranslation();
   const { formatGrams } = useFormatters();
   return (

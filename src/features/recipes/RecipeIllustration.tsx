@@ -10,7 +10,13 @@ import { DishDrawing } from './artwork/DishDrawing';
 /** An odd count, so that no tint repeats down a column of the grid. */
 const BACKDROP_TONES: readonly Tone[] = ['symptom', 'water', 'protein', 'calories', 'dose'];
 
-export function RecipeIllustration({ recipe, style }: { recipe: Recipe; style: StyleProp<ViewStyle> }): ReactElement {
+export function RecipeIllustration({
+  recipe,
+  style,
+}: {
+  recipe: Recipe;
+  style: StyleProp<ViewStyle>;
+}): ReactElement {
   const { colors } = useTheme();
   const tone = BACKDROP_TONES[RECIPES.indexOf(recipe) % BACKDROP_TONES.length];
   return (

@@ -17,7 +17,11 @@ export const TAG_ICONS: Record<RecipeTag, IconComponent> = {
   quick: Timer,
 };
 
-export function formatDuration(t: TFunction, { formatNumber }: Formatters, minutes: number): string {
+export function formatDuration(
+  t: TFunction,
+  { formatNumber }: Formatters,
+  minutes: number,
+): string {
   return minutes < MINUTES_PER_HOUR
     ? t('recipes.minutes', { value: formatNumber(minutes) })
     : t('recipes.hours', { value: formatNumber(minutes / MINUTES_PER_HOUR, 1) });

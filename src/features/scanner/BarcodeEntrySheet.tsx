@@ -8,7 +8,11 @@ import { FormTextField } from '@/features/forms/fields';
 import { FormSheet } from '@/features/forms/FormSheet';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 
-export function BarcodeEntrySheet({ onSubmit }: { onSubmit(barcode: Barcode): void }): ReactElement {
+export function BarcodeEntrySheet({
+  onSubmit,
+}: {
+  onSubmit(barcode: Barcode): void;
+}): ReactElement {
   const { t } = useTranslation();
   const barcodeSchema = z
     .string()
@@ -25,8 +29,6 @@ export function BarcodeEntrySheet({ onSubmit }: { onSubmit(barcode: Barcode): vo
         onSubmit(barcode);
         return true;
       }}
-    >
-      <FormTextField control={form.control} name="barcode" label={t('scanner.digitsLabel')} icon={ScanBarcode} inputMode="numeric" autoFocus />
-    </FormSheet>
+    ></FormSheet>
   );
 }

@@ -12,7 +12,10 @@ interface CameraPermissionPromptProps {
   onRequest(): void;
 }
 
-export function CameraPermissionPrompt({ permission, onRequest }: CameraPermissionPromptProps): ReactElement {
+export function CameraPermissionPrompt({
+  permission,
+  onRequest,
+}: CameraPermissionPromptProps): ReactElement {
   const { t } = useTranslation();
   const { links } = useServices();
 
@@ -31,9 +34,14 @@ export function CameraPermissionPrompt({ permission, onRequest }: CameraPermissi
       mood="caring"
       title={t('scanner.permission.deniedTitle')}
       message={t('scanner.permission.deniedMessage')}
-      action={{ label: t('common.openSettings'), onPress: () => void links.openSettings().catch(logError) }}
+      action={{
+        label: t('common.openSettings'),
+        onPress: () => void links.openSettings().catch(logError),
+      }}
     >
-      {permission === 'denied' && <Button label={t('common.retry')} variant="plain" onPress={onRequest} />}
+      {permission === 'denied' && (
+        <Button label={t('common.retry')} variant="plain" onPress={onRequest} />
+      )}
     </EmptyState>
   );
 }

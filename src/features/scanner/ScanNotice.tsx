@@ -19,12 +19,22 @@ import type { ScanResult } from './lookUpBarcode';
 const SOURCE_NAME = 'Open Food Facts';
 const SOURCE_URL = 'https://world.openfoodfacts.org';
 const LICENSE_URL = 'https://opendatacommons.org/licenses/odbl/1-0/';
-const FAILURE_ICONS = { not_found: SearchX, incomplete: SearchX, busy: Hourglass, timeout: Hourglass, offline: WifiOff };
+const FAILURE_ICONS = {
+  not_found: SearchX,
+  incomplete: SearchX,
+  busy: Hourglass,
+  timeout: Hourglass,
+  offline: WifiOff,
+};
 
 function CreditLink({ label, url }: { label: string; url: string }): ReactElement {
   const { links } = useServices();
   return (
-    <Touchable role="link" style={styles.link} onPress={() => void links.openUrl(url).catch(logError)}>
+    <Touchable
+      role="link"
+      style={styles.link}
+      onPress={() => void links.openUrl(url).catch(logError)}
+    >
       <Text variant="caption" weight="bold" onTint="protein" style={styles.linkLabel}>
         {label}
       </Text>
@@ -36,7 +46,8 @@ function CreditLink({ label, url }: { label: string; url: string }): ReactElemen
 export function ScanNotice({ result }: { result: ScanResult }): ReactElement {
   const { t } = useTranslation();
 
-  if (result.status === 'saved') return <Notice tone="protein" icon={CircleCheck} title={t('scanner.saved')} />;
+  if (result.status === 'saved')
+    return <Notice tone="protein" icon={CircleCheck} title={t('scanner.saved')} />;
   if (result.status === 'found') {
     return (
       <Notice
@@ -53,7 +64,13 @@ export function ScanNotice({ result }: { result: ScanResult }): ReactElement {
     );
   }
   return (
-    <Notice tone="calories" icon={FAILURE_ICONS[result.status]} title={t(`scanner.failures.${result.status}`)} message={t('scanner.manualEntry')} isAlert />
+    <Notice
+      tone="calories"
+      icon={FAILURE_ICONS[result.status]}
+      title={t(`scanner.failures.${result.status}`)}
+      message={t('scanner.manualEntry')}
+      isAlert
+    />
   );
 }
 

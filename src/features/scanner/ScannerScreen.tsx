@@ -37,10 +37,19 @@ function BarcodeScanner({ remainingCount }: { remainingCount: number | null }): 
       </QueryContent>
       {remainingCount !== null && (
         <Row justify="center">
-          <Tag label={t('scanner.remaining', { count: remainingCount })} tone={remainingCount === 1 ? 'calories' : 'neutral'} />
+          <Tag
+            label={t('scanner.remaining', { count: remainingCount })}
+            tone={remainingCount === 1 ? 'calories' : 'neutral'}
+          />
         </Row>
       )}
-      <Button label={t('scanner.typeBarcode')} icon={Keyboard} variant="tinted" isBusy={isLookingUp} onPress={openBarcodeEntry} />
+      <Button
+        label={t('scanner.typeBarcode')}
+        icon={Keyboard}
+        variant="tinted"
+        isBusy={isLookingUp}
+        onPress={openBarcodeEntry}
+      />
     </Screen>
   );
 }

@@ -17,7 +17,8 @@ import { useServices } from '@/services/useServices';
 
 /** The controls lie on the camera's picture, which is treated as dark in both themes. */
 const OVERLAY_COLORS = COLORS_BY_MODE.dark;
-const FRAME_PATH = 'M4 44V24A20 20 0 0 1 24 4H44M236 4h20a20 20 0 0 1 20 20V44M276 146v20a20 20 0 0 1-20 20H236M44 186H24A20 20 0 0 1 4 166V146';
+const FRAME_PATH =
+  'M4 44V24A20 20 0 0 1 24 4H44M236 4h20a20 20 0 0 1 20 20V44M276 146v20a20 20 0 0 1-20 20H236M44 186H24A20 20 0 0 1 4 166V146';
 const TORCH_BUTTON_SIZE = 56;
 
 interface ViewfinderProps {
@@ -47,10 +48,20 @@ export function Viewfinder({ isLookingUp, isCovered, onScan }: ViewfinderProps):
 
   return (
     <View style={styles.viewfinder}>
-      <BarcodeView isTorchOn={isTorchOn && !isCovered} onScan={onScan} onError={() => setHasFailed(true)} />
+      <BarcodeView
+        isTorchOn={isTorchOn && !isCovered}
+        onScan={onScan}
+        onError={() => setHasFailed(true)}
+      />
       <View aria-hidden style={styles.frame}>
         <Svg width="100%" height="100%" viewBox="0 0 280 190">
-          <Path d={FRAME_PATH} fill="none" stroke={isLookingUp ? OVERLAY_COLORS.protein : colors.onHeader} strokeWidth={5} strokeLinecap="round" />
+          <Path
+            d={FRAME_PATH}
+            fill="none"
+            stroke={isLookingUp ? OVERLAY_COLORS.protein : colors.onHeader}
+            strokeWidth={5}
+            strokeLinecap="round"
+          />
         </Svg>
       </View>
       <Row gap="sm" aria-live="polite" style={styles.hint}>

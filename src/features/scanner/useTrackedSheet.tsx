@@ -26,6 +26,7 @@ export function useTrackedSheet(): TrackedSheet {
   const [mountCount, setMountCount] = useState(0);
   return {
     isSheetOpen: mountCount > 0,
-    openSheet: (element) => openSheet(<MountCounter setCount={setMountCount}>{element}</MountCounter>),
+    openSheet: (element) =>
+      openSheet(<MountCounter setCount={setMountCount}>{element}</MountCounter>),
   };
 }

@@ -38,7 +38,9 @@ describe('buying', () => {
     const services = await renderApp({ url: '/pro' });
     jest
       .spyOn(services.billing, 'getStatus')
-      .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2000, { status: 'inactive' })));
+      .mockImplementationOnce(
+        () => new Promise((resolve) => setTimeout(resolve, 2000, { status: 'inactive' })),
+      );
     await resumeApp(services);
     await pressButton(SUBSCRIBE_LABEL);
     await act(() => jest.advanceTimersByTimeAsync(3000));
@@ -80,8 +82,14 @@ test("a subscriber can open the store's management page", async () => {
 
 describe('the entitlement', () => {
   test('ends when the launch check finds no subscription', async () => {
-    const { database } = await renderApp({ url: '/pro', seed: (database) => updateEntitlement(database, EARLIER_CHECK) });
-    expect(await getEntitlement(database)).toMatchObject({ isPro: false, checkedAt: expect.stringMatching(/^2027-01-10/) });
+    const { database } = await renderApp({
+      url: '/pro',
+      seed: (database) => updateEntitlement(database, EARLIER_CHECK),
+    });
+    expect(await getEntitlement(database)).toMatchObject({
+      isPro: false,
+      checkedAt: expect.stringMatching(/^2027-01-10/),
+    });
   });
 
   test('is checked again on resume', async () => {
@@ -110,7 +118,8 @@ describe('the entitlement', () => {
     const { database } = await renderApp({
       url: '/pro',
       modes: { billing: 'unreachable' },
-      seed: (_, { secureStorage }) => secureStorage.setItem('entitlement', JSON.stringify(EARLIER_CHECK)),
+      seed: (_, { secureStorage }) =>
+        secureStorage.setItem('entitlement', JSON.stringify(EARLIER_CHECK)),
     });
     expect(await getEntitlement(database)).toMatchObject(EARLIER_CHECK);
   });

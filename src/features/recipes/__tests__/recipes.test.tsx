@@ -26,7 +26,13 @@ test('regression 8: a recipe is saved to the selected date and slot', async () =
   await pressButton('Log as meal');
   await pressButton('Save meal');
   expect(await database.select().from(meals)).toMatchObject([
-    { name: 'Berry yogurt bowl', localDate: '2027-01-09', slot: 'breakfast', kcal: 224, proteinG: 23 },
+    {
+      name: 'Berry yogurt bowl',
+      localDate: '2027-01-09',
+      slot: 'breakfast',
+      kcal: 224,
+      proteinG: 23,
+    },
   ]);
 });
 

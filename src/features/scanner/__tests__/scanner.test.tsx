@@ -6,7 +6,14 @@ import { foods, meals } from '@/db/schema';
 import { SETTINGS_URL } from '@dev/fakes/createFakeLinks';
 import { buildFood } from '@dev/testing/builders';
 import type { TestServices } from '@dev/testing/createTestServices';
-import { pressButton, renderApp, resumeApp, settleApp, typeText, type RenderAppOptions } from '@dev/testing/renderApp';
+import {
+  pressButton,
+  renderApp,
+  resumeApp,
+  settleApp,
+  typeText,
+  type RenderAppOptions,
+} from '@dev/testing/renderApp';
 
 const YOGURT_CODE = '0123456789012';
 const SHAKE_CODE = '0042563008123';
@@ -57,7 +64,9 @@ describe('a hit', () => {
   });
 
   test("among the user's foods needs no request, and uses a scan", async () => {
-    const services = await renderScanner({ seed: (database) => saveFood(database, buildFood({ barcode: UNKNOWN_CODE })) });
+    const services = await renderScanner({
+      seed: (database) => saveFood(database, buildFood({ barcode: UNKNOWN_CODE })),
+    });
     await scanCode(services, UNKNOWN_CODE);
     await pressButton('Save meal');
     expect(services.foodLookup.requestedCodes).toEqual([]);
@@ -68,14 +77,20 @@ describe('a hit', () => {
     const services = await renderScanner({ url: '/scanner?date=2027-01-09&slot=dinner' });
     await scanCode(services, YOGURT_CODE);
     await pressButton('Save meal');
-    expect(await services.database.select().from(meals)).toMatchObject([{ localDate: '2027-01-09', slot: 'dinner', kcal: 100, proteinG: 17 }]);
+    expect(await services.database.select().from(meals)).toMatchObject([
+      { localDate: '2027-01-09', slot: 'dinner', kcal: 100, proteinG: 17 },
+    ]);
   });
 
   test('regression 14: as UPC-A and as EAN-13 is one food', async () => {
-    const services = await renderScanner({ seed: (database) => saveFood(database, buildFood({ barcode: SHAKE_CODE })) });
+    const services = await renderScanner({
+      seed: (database) => saveFood(database, buildFood({ barcode: SHAKE_CODE })),
+    });
     await scanCode(services, SHAKE_CODE.slice(1));
     await pressButton('Save meal');
-    expect(await services.database.select().from(foods)).toMatchObject([{ barcode: SHAKE_CODE, useCount: 1 }]);
+    expect(await services.database.select().from(foods)).toMatchObject([
+      { barcode: SHAKE_CODE, useCount: 1 },
+    ]);
   });
 
   test('regression 15: without a serving size shows its basis and takes an amount', async () => {
@@ -84,7 +99,9 @@ describe('a hit', () => {
     expect(screen.getByText(/^Per 100\sg/)).toBeOnTheScreen();
     await typeText('Amount', '150');
     await pressButton('Save meal');
-    expect(await services.database.select().from(meals)).toMatchObject([{ kcal: 126, proteinG: 16.5 }]);
+    expect(await services.database.select().from(meals)).toMatchObject([
+      { kcal: 126, proteinG: 16.5 },
+    ]);
   });
 
   test('regression 17: without a name can be named', async () => {
@@ -92,7 +109,9 @@ describe('a hit', () => {
     await scanCode(services, NAMELESS_CODE);
     await typeText('Name', 'Lemonade');
     await pressButton('Save meal');
-    expect(await services.database.select().from(meals)).toMatchObject([{ name: 'Lemonade', proteinG: 0 }]);
+    expect(await services.database.select().from(meals)).toMatchObject([
+      { name: 'Lemonade', proteinG: 0 },
+    ]);
   });
 });
 
@@ -115,7 +134,9 @@ describe('a failed lookup', () => {
     await typeText('Calories', '70');
     await typeText('Protein', '2');
     await pressButton('Save meal');
-    expect(await services.database.select().from(foods)).toMatchObject([{ name: 'Rye crackers', barcode: INCOMPLETE_CODE }]);
+    expect(await services.database.select().from(foods)).toMatchObject([
+      { name: 'Rye crackers', barcode: INCOMPLETE_CODE },
+    ]);
     expect(await getUsedScanCount(services)).toBe(0);
   });
 });
