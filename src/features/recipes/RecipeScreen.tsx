@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +36,10 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
   const destination = useMealDestination();
   const name = t(`recipes.names.${recipe.id}`);
 
+  function showMeals(): void {
+    router.dismissTo({ pathname: '/meals', params: { date: destination.localDate } });
+  }
+
   function openMealForm(): void {
     const draft = {
       name,
@@ -43,7 +47,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
       proteinGPerServing: recipe.proteinG,
       catalogId: `recipe:${recipe.id}`,
     };
-    openSheet(<MealFormSheet draft={draft} {...destination} />);
+    openSheet(<MealFormSheet draft={draft} {...destination} onSaved={showMeals} />);
   }
 
   return (

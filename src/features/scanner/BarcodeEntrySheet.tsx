@@ -29,6 +29,14 @@ export function BarcodeEntrySheet({
         onSubmit(barcode);
         return true;
       }}
-    ></FormSheet>
+    >
+      <FormTextField
+        control={form.control}
+        name="barcode"
+        label={t('scanner.digitsLabel')}
+        icon={ScanBarcode}
+        inputMode="numeric"
+      />
+    </FormSheet>
   );
 }
