@@ -1,7 +1,7 @@
 import type { Medication } from '../entities';
 import { findProduct } from './catalog';
 
-/** Population figures from section 12.3 of the US labels. A range is replaced by its midpoint. */
+/** Population figures from section 12.3 of the US labels. A range is replaced by a value within it. */
 export interface Pharmacokinetics {
   halfLifeHours: number;
   timeToPeakHours: number;
