@@ -3,14 +3,13 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { parseNumber } from '@/core/parseNumber';
-import { ChipGroup, type ChipOption } from '@/design/Chip';
-import { Column } from '@/design/layout';
+import { Chip } from '@/design/Chip';
+import { Column, Row } from '@/design/layout';
+import { Text } from '@/design/Text';
 import { FieldError } from '@/design/TextField';
 import { FormNumberField } from '@/features/forms/fields';
 import type { FieldBinding } from '@/features/forms/useSchemaForm';
 import { useFormatters } from '@/i18n/useFormatters';
-
-type DoseOption = number | 'other';
 
 interface DoseFieldProps<Input extends FieldValues, Output> extends FieldBinding<
   Input,
@@ -32,28 +31,40 @@ export function DoseField<Input extends FieldValues, Output>({
   const selectedStrengthMg = strengthsMg.find((strength) => strength === parseNumber(field.value));
   const [isTyped, setIsTyped] = useState(field.value !== '' && selectedStrengthMg === undefined);
 
-  function selectOption(option: DoseOption): void {
-    setIsTyped(option === 'other');
-    if (option !== 'other') field.onChange(formatInputNumber(option));
+  function selectStrength(strengthMg: number): void {
+    setIsTyped(false);
+    field.onChange(formatInputNumber(strengthMg));
   }
 
   const input = <FormNumberField {...binding} label={t('common.dose')} unit={t('units.mg')} />;
   if (strengthsMg.length === 0) return input;
 
-  const options: ChipOption<DoseOption>[] = strengthsMg.map((value) => ({
-    value,
-    label: formatDoseValue(value),
-    accessibilityLabel: formatDose(value),
-  }));
   return (
     <Column gap="sm">
-      <ChipGroup
-        label={t('medication.doseInMg')}
-        options={[...options, { value: 'other', label: t('common.other') }]}
-        value={isTyped ? 'other' : selectedStrengthMg}
-        onChange={selectOption}
-        fills
-      />
+      <Column gap="xs">
+        <Text variant="caption" color="secondaryText">
+          {t('medication.doseInMg')}
+        </Text>
+        {/* Narrower gaps than in `ChipGroup` keep six strengths and "Other" on one line. */}
+        <Row role="radiogroup" aria-label={t('medication.doseInMg')} gap="xs" wraps>
+          {strengthsMg.map((strengthMg) => (
+            <Chip
+              key={strengthMg}
+              label={formatDoseValue(strengthMg)}
+              accessibilityLabel={formatDose(strengthMg)}
+              isSelected={!isTyped && strengthMg === selectedStrengthMg}
+              onPress={() => selectStrength(strengthMg)}
+              fills
+            />
+          ))}
+          <Chip
+            label={t('common.other')}
+            isSelected={isTyped}
+            onPress={() => setIsTyped(true)}
+            fills
+          />
+        </Row>
+      </Column>
       {isTyped ? input : <FieldError message={fieldState.error && t('forms.choiceRequired')} />}
     </Column>
   );
