@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import { readNativeStrings } from '../../plugins/readNativeStrings';
 import { queryAutolinking } from './expoCommands';
+import { readNativeStrings } from '../../plugins/readNativeStrings';
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest;
 

@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import plist from '@expo/plist';
 
-import { readNativeStrings } from '../../plugins/readNativeStrings';
 import { queryAutolinking } from './expoCommands';
+import { readNativeStrings } from '../../plugins/readNativeStrings';
 
 const APP_GROUP_ENTITLEMENT = { 'com.apple.security.application-groups': ['group.app.andante'] };
 

@@ -1,20 +1,22 @@
-import { createContext, use, useEffect, useEffectEvent, useReducer, useState } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toLocalDate } from '@/core/localDate';
-import {
-  createLockState,
-  isContentCovered,
-  reduceLockState,
-  shouldPrompt,
-} from '@/core/lock/lockState';
-import { updateProfile } from '@/db/repositories/profileRepository';
+import { isContentCovered, shouldPrompt } from '@/core/lock/lockState';
 import { useOptionalProfile } from '@/features/profile/useProfile';
 import type { AuthenticationResult } from '@/services/authentication/authentication';
 import { logError } from '@/services/logError';
 import { useServices } from '@/services/useServices';
 
-import { isAccessGranted, requestAuthentication, storeLockFlag } from './lockSetting';
+import { createLockStore } from './createLockStore';
+import { disableLock, reconcileLockFlag } from './lockSetting';
 
 /**
  * What covers the app.
@@ -24,8 +26,7 @@ import { isAccessGranted, requestAuthentication, storeLockFlag } from './lockSet
  */
 export type LockCover = 'obscured' | 'locked' | 'failed' | 'turned_off';
 
-type PromptKey = Parameters<typeof requestAuthentication>[2];
-type Authenticate = (messageKey: PromptKey) => Promise<AuthenticationResult>;
+type Authenticate = (message: string) => Promise<AuthenticationResult>;
 
 interface AppLock {
   cover: LockCover | null;
@@ -46,26 +47,37 @@ export function useAuthenticate(): Authenticate {
 /** Owns the lock's state, and prompts on launch and on each return from the background. */
 export function useAppLock(): AppLock {
   const services = useServices();
-  const { appState, clock, database, screenPrivacy } = services;
+  const { appState, authentication, clock, screenPrivacy } = services;
   const { t } = useTranslation();
-  const isEnabled = useOptionalProfile()?.lockEnabled ?? false;
-  const [state, dispatch] = useReducer(reduceLockState, appState.getStatus(), createLockState);
+  const profile = useOptionalProfile();
+  const hasProfile = profile !== null;
+  const isEnabled = profile?.lockEnabled ?? false;
+  const [store] = useState(() => createLockStore(appState));
+  const state = useSyncExternalStore(store.subscribe, store.getState);
   const [unlockResult, setUnlockResult] = useState<AuthenticationResult | null>(null);
 
-  async function authenticate(messageKey: PromptKey): Promise<AuthenticationResult> {
-    dispatch({ type: 'authenticationStarted' });
-    const result = await requestAuthentication(services, t, messageKey);
-    dispatch({ type: 'authenticationEnded', isAuthenticated: isAccessGranted(result) });
+  async function authenticate(message: string): Promise<AuthenticationResult> {
+    store.dispatch({ type: 'authenticationStarted' });
+    const result = await authentication
+      .authenticate({ message, cancelLabel: t('common.cancel') })
+      .catch((error: unknown): AuthenticationResult => {
+        logError(error);
+        return 'failed';
+      });
+    // A phone without a passcode cannot authenticate anyone, and must not lock its owner out.
+    const isAuthenticated = result === 'authenticated' || result === 'no_passcode';
+    store.dispatch({ type: 'authenticationEnded', isAuthenticated });
     return result;
   }
 
-  async function unlock(): Promise<void> {
-    if (state.isAuthenticating) return;
-    const result = await authenticate('lock.unlockPrompt');
+  async function handleUnlockResult(result: AuthenticationResult): Promise<void> {
     setUnlockResult(result);
-    if (result !== 'no_passcode') return;
-    const today = toLocalDate(clock.getNow());
-    await updateProfile(database, { lockEnabled: false }, today).catch(logError);
+    if (result === 'no_passcode') await disableLock(services, toLocalDate(clock.getNow()));
+  }
+
+  function unlock(): void {
+    if (store.getState().isAuthenticating) return;
+    authenticate(t('lock.unlockPrompt')).then(handleUnlockResult).catch(logError);
   }
 
   function getCover(): LockCover | null {
@@ -76,20 +88,17 @@ export function useAppLock(): AppLock {
   }
 
   useEffect(() => {
-    // The status can change between the first render and this effect.
-    dispatch({ type: 'appStatusChanged', appStatus: appState.getStatus() });
-    return appState.subscribe((appStatus) => dispatch({ type: 'appStatusChanged', appStatus }));
-  }, [appState]);
+    screenPrivacy.setEnabled(isEnabled).catch(logError);
+  }, [screenPrivacy, isEnabled]);
 
   useEffect(() => {
-    screenPrivacy.setEnabled(isEnabled).catch(logError);
-    storeLockFlag(services, isEnabled).catch(logError);
-  }, [screenPrivacy, services, isEnabled]);
+    reconcileLockFlag(services, toLocalDate(clock.getNow())).catch(logError);
+  }, [services, clock, hasProfile, isEnabled]);
 
   const isPromptDue = isEnabled && shouldPrompt(state);
   const promptToUnlock = useEffectEvent(unlock);
   useEffect(() => {
-    if (isPromptDue) void promptToUnlock();
+    if (isPromptDue) promptToUnlock();
   }, [isPromptDue]);
 
   return { cover: getCover(), authenticate, unlock, dismissMessage: () => setUnlockResult(null) };

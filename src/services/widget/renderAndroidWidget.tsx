@@ -22,6 +22,8 @@ import {
 
 type WidgetSize = Pick<WidgetInfo, 'width' | 'height'>;
 
+const APP_NAME = 'Andante';
+
 // Lengths are in dp.
 const PADDING = 14;
 const BAR_HEIGHT = 8;
@@ -137,7 +139,7 @@ export function renderAndroidWidget(
 ): WidgetRepresentation {
   if (!snapshot) {
     return (
-      <FlexWidget clickAction="OPEN_APP" accessibilityLabel="Andante" style={LOGO_CARD_STYLE}>
+      <FlexWidget clickAction="OPEN_APP" accessibilityLabel={APP_NAME} style={LOGO_CARD_STYLE}>
         <Coach />
       </FlexWidget>
     );
