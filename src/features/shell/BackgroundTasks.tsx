@@ -6,6 +6,7 @@ import { HealthSync } from '@/features/health/HealthSync';
 import { DrugLookupSync } from '@/features/medication/DrugLookupSync';
 import { EntitlementSync } from '@/features/pro/EntitlementSync';
 import { useOptionalProfile } from '@/features/profile/useProfile';
+import { ReminderSync } from '@/features/reminders/ReminderSync';
 import { WidgetSync } from '@/features/widget/WidgetSync';
 
 /** Each component reconciles something derived or external with the database, and renders nothing. */
@@ -15,6 +16,7 @@ export function BackgroundTasks(): ReactElement {
     <>
       <EntitlementSync />
       <FileCleanup />
+      <ReminderSync />
       <WidgetSync />
       {hasProfile && <BadgeSync />}
       {hasProfile && <DrugLookupSync />}
