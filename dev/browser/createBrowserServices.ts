@@ -21,6 +21,7 @@ import { chooseFile, createObjectUrl, downloadFile } from './browserFiles';
 import { drawSamplePhoto } from './drawSamplePhoto';
 import { FakeCameraPreview } from './FakeCameraPreview';
 import { loadCanvasKit } from './loadCanvasKit';
+import { openFileStore } from './openFileStore';
 import { openPrintJob } from './openPrintJob';
 import type { PreviewSetup } from './previewSetup';
 
@@ -44,7 +45,7 @@ export async function createBrowserServices(): Promise<DevServices> {
   // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
-  const files = createFakeFiles({ createUri: createObjectUrl });
+  const files = createFakeFiles({ createUri: createObjectUrl, store: await openFileStore() });
   const services: FakeServices = {
     ...createFakeServices(await openExpoDatabase('andante.db'), files),
     keyValueStorage: AsyncStorage,

@@ -22,4 +22,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
 }));
 
 // Reanimated's mock does not mark worklets, so the real component logs an error for each row.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({ __esModule: true, default: ({ children }) => children }));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+  __esModule: true,
+  default: ({ children }) => children,
+}));

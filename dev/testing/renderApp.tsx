@@ -79,7 +79,9 @@ export async function setSwitch(name: Name, isOn: boolean): Promise<void> {
 }
 
 export async function typeText(label: Name, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const elements = await screen.findAllByLabelText(label);
+  // A sheet can have the same name as its field.
+  fireEvent.changeText(elements.at(-1)!, text);
   await settleApp();
 }
 

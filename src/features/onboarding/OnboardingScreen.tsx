@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { Activity, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/design/Button';
@@ -92,7 +92,10 @@ export function OnboardingScreen(): ReactElement {
       </Row>
       {/* A hidden step keeps its typed text, until a change of units formats it again. */}
       {STEP_NAMES.slice(0, visitedStepCount).map((name, index) => (
-        <Activity key={`${name}-${units}`} mode={index === stepIndex ? 'visible' : 'hidden'}>
+        <View
+          key={`${name}-${units}`}
+          style={index === stepIndex ? styles.step : styles.hiddenStep}
+        >
           <Step
             name={name}
             answers={answers}
@@ -101,10 +104,14 @@ export function OnboardingScreen(): ReactElement {
               openStep(index + 1);
             }}
           />
-        </Activity>
+        </View>
       ))}
     </FormattersContext>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingStart: 10, paddingEnd: spacing.xl } });
+const styles = StyleSheet.create({
+  header: { paddingStart: 10, paddingEnd: spacing.xl },
+  step: { flex: 1 },
+  hiddenStep: { display: 'none' },
+});

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { BadgeSync } from '@/features/achievements/BadgeSync';
 import { FileCleanup } from '@/features/backup/FileCleanup';
 import { HealthSync } from '@/features/health/HealthSync';
 import { DrugLookupSync } from '@/features/medication/DrugLookupSync';
@@ -18,7 +17,6 @@ export function BackgroundTasks(): ReactElement {
       <FileCleanup />
       <ReminderSync />
       <WidgetSync />
-      {hasProfile && <BadgeSync />}
       {hasProfile && <DrugLookupSync />}
       {hasProfile && <HealthSync />}
     </>

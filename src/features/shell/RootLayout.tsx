@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useTheme } from '@/design/theme';
 import { useIsRtl } from '@/design/useIsRtl';
+import { BadgeSync } from '@/features/achievements/BadgeSync';
 import { ClockProvider } from '@/features/data/clock';
 import { DataProvider } from '@/features/data/DataProvider';
 import { LockGate } from '@/features/lock/LockGate';
@@ -39,6 +40,7 @@ function RootNavigator(): ReactElement {
 }
 
 function AppContent(): ReactElement {
+  const hasProfile = useOptionalProfile() !== null;
   useEffect(() => SplashScreen.hide(), []);
   return (
     <LockGate>
@@ -47,6 +49,7 @@ function AppContent(): ReactElement {
           <RootNavigator />
           <BackgroundTasks />
         </OverlayHost>
+        {hasProfile && <BadgeSync />}
       </CrashBoundary>
     </LockGate>
   );
