@@ -1,8 +1,8 @@
-import Copyright from 'lucide-react-native/icons/copyright';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Scale from 'lucide-react-native/icons/scale';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ import { Text } from '@/design/Text';
 import { Screen } from '@/features/layout/Screen';
 
 const SECTIONS = [
-  { key: 'use', icon: Copyright },
+  { key: 'use', icon: UserRound },
   { key: 'subscription', icon: CreditCard },
   { key: 'data', icon: Smartphone },
   { key: 'accuracy', icon: Scale },

@@ -134,3 +134,11 @@ describe('the entitlement', () => {
     expect(screen.getByText('Pro is active')).toBeOnTheScreen();
   });
 });
+
+test('Settings shows the plan, and restores a purchase', async () => {
+  const { billing } = await renderApp({ url: '/settings' });
+  expect(screen.getByText('Free plan')).toBeOnTheScreen();
+  await billing.buy();
+  await pressButton('Restore purchase');
+  expect(screen.getByText('Pro is active')).toBeOnTheScreen();
+});
