@@ -72,12 +72,12 @@ export function DoseLossCard({ levels, latestLevelKey }: DoseLevelsData): ReactE
       <CardHeader title={title} subtitle={t('insights.doseLoss.subtitle', { unit: weightUnit })} />
       {bars.length > 0 && <DoseLossChart bars={bars} />}
       <FigureTable
-        headers={[
-          t('common.dose'),
-          t('insights.doseLoss.days'),
-          t('insights.doseLoss.start'),
-          t('insights.doseLoss.end'),
-          t('insights.doseLoss.perWeek', { unit: weightUnit }),
+        columns={[
+          { header: t('common.dose'), flex: 1.4 },
+          { header: t('insights.doseLoss.days'), flex: 0.8 },
+          { header: t('insights.doseLoss.start'), flex: 1 },
+          { header: t('insights.doseLoss.end'), flex: 1 },
+          { header: t('insights.doseLoss.perWeek', { unit: weightUnit }), flex: 1.4 },
         ]}
         rows={levels.map(buildRow)}
       />

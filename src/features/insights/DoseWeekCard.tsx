@@ -59,11 +59,11 @@ export function DoseWeekCard({ days }: { days: DoseWeekDay[] }): ReactElement {
     <Card>
       <CardHeader title={title} subtitle={t('insights.doseWeek.subtitle')} />
       <FigureTable
-        headers={[
-          t('insights.doseWeek.sinceDose'),
-          t('shell.screens.symptoms'),
-          t('symptoms.types.food_noise'),
-          t('common.protein'),
+        columns={[
+          { header: t('insights.doseWeek.sinceDose'), flex: 1.1 },
+          { header: t('shell.screens.symptoms'), flex: 1.25 },
+          { header: t('symptoms.types.food_noise'), flex: 1.1 },
+          { header: t('common.protein'), flex: 0.9 },
         ]}
         rows={rows}
       />

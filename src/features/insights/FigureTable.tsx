@@ -28,32 +28,38 @@ export interface FigureRow {
   cells: FigureCell[];
 }
 
+export interface FigureColumn {
+  header: string;
+  /** Relative to the other columns. */
+  flex: number;
+}
+
 interface FigureTableProps {
-  /** The first one names the rows' titles. */
-  headers: string[];
+  /** The first one holds the rows' titles. */
+  columns: FigureColumn[];
   rows: FigureRow[];
 }
 
 /** A screen reader gets each row as one phrase, since a phone has no table navigation. */
-export function FigureTable({ headers, rows }: FigureTableProps): ReactElement {
+export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const describeRow = ({ title, details = [], cells }: FigureRow): string => {
     const values = cells.map(
-      ({ text }, index) => `${headers[index + 1]}: ${text ?? t('insights.noValue')}`,
+      ({ text }, index) => `${columns[index + 1].header}: ${text ?? t('insights.noValue')}`,
     );
     return [title, ...details, ...values].join(', ');
   };
   return (
     <View>
       <Row aria-hidden gap="sm" align="flex-end" style={styles.headerRow}>
-        {headers.map((header, index) => (
+        {columns.map(({ header, flex }, index) => (
           <Text
             key={header}
             variant="caption"
             color="secondaryText"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.cell, index > 0 && styles.figure]}
+            style={[{ flex }, index > 0 && styles.figure]}
           >
             {header}
           </Text>
@@ -63,7 +69,7 @@ export function FigureTable({ headers, rows }: FigureTableProps): ReactElement {
         {rows.map((row) => (
           <View key={row.key} accessible role="listitem" aria-label={describeRow(row)}>
             <Row aria-hidden gap="sm" style={styles.row}>
-              <View style={styles.cell}>
+              <View style={{ flex: columns[0].flex }}>
                 <Text variant="caption" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                   {row.title}
                 </Text>
@@ -74,7 +80,7 @@ export function FigureTable({ headers, rows }: FigureTableProps): ReactElement {
                 ))}
               </View>
               {row.cells.map((cell, index) => (
-                <Cell key={headers[index + 1]} {...cell} />
+                <Cell key={index} {...cell} flex={columns[index + 1].flex} />
               ))}
             </Row>
           </View>
@@ -84,10 +90,10 @@ export function FigureTable({ headers, rows }: FigureTableProps): ReactElement {
   );
 }
 
-function Cell({ text, isBold, bar }: FigureCell): ReactElement {
+function Cell({ text, isBold, bar, flex }: FigureCell & { flex: number }): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="xs" style={styles.cell}>
+    <Column gap="xs" style={{ flex }}>
       <Text
         variant="caption"
         weight={isBold ? 'bold' : 'regular'}
@@ -104,6 +110,5 @@ function Cell({ text, isBold, bar }: FigureCell): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   headerRow: { paddingBottom: spacing.sm },
   row: { paddingVertical: 10, borderTopWidth: 1, borderColor: colors.border },
-  cell: { flex: 1 },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));
