@@ -7,6 +7,7 @@ import { reconcileBadges } from '@/features/achievements/reconcileBadges';
 import { generateSampleLog } from './generateSampleLog';
 import { DAILY_PILL, NEW_USER, TWELVE_WEEKS, TWENTY_YEARS, TWO_YEARS } from './personas';
 
+const TABLES = { ...schema };
 const PERSONAS = {
   empty: null,
   new_user: NEW_USER,
@@ -23,15 +24,15 @@ export const SAMPLE_LOG_NAMES = Object.keys(PERSONAS) as SampleLogName[];
 export function loadSampleLog(database: Database, name: SampleLogName, now: Date): Promise<void> {
   return database.transaction(async (transaction) => {
     // These two hold the foreign keys, so they are emptied before the tables that they refer to.
-    await transaction.delete(schema.doses);
-    await transaction.delete(schema.meals);
-    for (const table of Object.values(schema)) await transaction.delete(table);
+    await transaction.delete(TABLES.doses);
+    await transaction.delete(TABLES.meals);
+    for (const table of Object.values(TABLES)) await transaction.delete(table);
 
     const persona = PERSONAS[name];
     if (!persona) return;
     const log = generateSampleLog(persona, now);
     for (const tableName of Object.keys(log) as (keyof typeof log)[]) {
-      await insertRows(transaction, schema[tableName], log[tableName]);
+      await insertRows(transaction, TABLES[tableName], log[tableName]);
     }
     // The person has already seen these badges, so the app does not celebrate them at launch.
     let badgeCount = 0;

@@ -1,7 +1,5 @@
 import fc from 'fast-check';
 
-import { openNodeDatabase } from '@dev/node/openNodeDatabase';
-import { TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
 import * as entities from '@/core/entities';
 import { findPatterns } from '@/core/insights/findPatterns';
 import { buildLogDays } from '@/core/insights/logDays';
@@ -17,6 +15,8 @@ import { getCurrentStreak } from '@/db/repositories/streakRepository';
 import { listSymptoms } from '@/db/repositories/symptomRepository';
 import { listWeights } from '@/db/repositories/weightRepository';
 import * as schema from '@/db/schema';
+import { openNodeDatabase } from '@dev/node/openNodeDatabase';
+import { TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
 
 import { generateSampleLog } from '../generateSampleLog';
 import { loadSampleLog, type SampleLogName } from '../loadSampleLog';

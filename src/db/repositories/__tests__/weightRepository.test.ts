@@ -1,7 +1,7 @@
-import { openNodeDatabase } from '@dev/node/openNodeDatabase';
-import { buildProfile, buildWeight, TEST_TODAY } from '@dev/testing/builders';
 import { ALL_DATES, getRangeEndingOn } from '@/core/localDate';
 import { calculateCalorieGoal } from '@/core/profile/targets';
+import { openNodeDatabase } from '@dev/node/openNodeDatabase';
+import { buildProfile, buildWeight, TEST_TODAY } from '@dev/testing/builders';
 
 import type { Database } from '../../database';
 import { profiles } from '../../schema';

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildHealthRecord } from '@dev/testing/weightBuilders';
 import { pressButton, renderApp, resumeApp, setSwitch, typeText } from '@dev/testing/renderApp';
+import { buildHealthRecord } from '@dev/testing/weightBuilders';
 
 const url = '/weight';
 const IMPORT_SWITCH = 'Import weigh-ins';

@@ -1,14 +1,3 @@
-import { createFakeHealthStore, type FakeHealthStore } from '@dev/fakes/createFakeHealthStore';
-import { createMemoryStorage } from '@dev/fakes/createMemoryStorage';
-import { openNodeDatabase } from '@dev/node/openNodeDatabase';
-import {
-  buildProfile,
-  buildWeight,
-  createTestId,
-  TEST_NOW,
-  TEST_TODAY,
-} from '@dev/testing/builders';
-import { buildHealthRecord } from '@dev/testing/weightBuilders';
 import type { WeightEntry } from '@/core/entities';
 import { ALL_DATES, MS_PER_HOUR } from '@/core/localDate';
 import { calculateCalorieGoal } from '@/core/profile/targets';
@@ -21,6 +10,17 @@ import {
 import { getProfile } from '@/db/repositories/profileRepository';
 import { deleteWeight, listWeights, saveWeight } from '@/db/repositories/weightRepository';
 import { profiles } from '@/db/schema';
+import { createFakeHealthStore, type FakeHealthStore } from '@dev/fakes/createFakeHealthStore';
+import { createMemoryStorage } from '@dev/fakes/createMemoryStorage';
+import { openNodeDatabase } from '@dev/node/openNodeDatabase';
+import {
+  buildProfile,
+  buildWeight,
+  createTestId,
+  TEST_NOW,
+  TEST_TODAY,
+} from '@dev/testing/builders';
+import { buildHealthRecord } from '@dev/testing/weightBuilders';
 
 import { syncHealthStore, type SyncResult } from '../syncHealthStore';
 

@@ -1,10 +1,10 @@
 import { addDays } from '@/core/localDate';
 import type { Database } from '@/db/database';
+import { insertRows } from '@/db/insertRows';
 import { weights } from '@/db/schema';
 import { openNodeDatabase } from '@dev/node/openNodeDatabase';
 import { loadSampleLog } from '@dev/samples/loadSampleLog';
 import { buildWeight, TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
-import { insertRows } from '@/db/insertRows';
 
 import { loadChartSeries } from '../loadChartSeries';
 
