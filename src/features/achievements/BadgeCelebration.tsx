@@ -26,7 +26,10 @@ export function BadgeCelebration({ badges }: { badges: readonly BadgeStatus[] })
   const insets = useSafeAreaInsets();
   const featuredBadge = badges[badges.length - 1];
   const heading = t('achievements.newBadges', { count: badges.length });
-  const titles = badges.map((badge) => getBadgeTitle(t, formatters, badge)).join(' · ');
+  const titles = badges
+    .map((badge) => getBadgeTitle(t, formatters, badge))
+    .reverse()
+    .join(' · ');
 
   const scale = useSharedValue(0.3);
   useEffect(() => scale.set(withSpring(1, POP_SPRING)), [scale]);

@@ -86,8 +86,8 @@ export function BadgesCard({ badges }: { badges: readonly BadgeStatus[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.lg, marginHorizontal: -spacing.sm },
-  tile: { width: '33.3%', paddingHorizontal: 2 },
+  grid: { marginHorizontal: -spacing.sm, marginVertical: -spacing.sm },
+  tile: { width: '33.3%', paddingHorizontal: 2, paddingVertical: spacing.sm },
   wideTile: { width: '50%' },
   progress: { width: 64 },
 });

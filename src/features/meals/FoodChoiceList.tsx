@@ -41,7 +41,7 @@ export function FoodChoiceList({
     const portion =
       servings === 1 ? food.servingLabel : t('meals.servingCount', { count: servings });
     const nutrition = describeNutrition(t, formatters, food, servings);
-    return portion ? `${nutrition}\n${portion}` : nutrition;
+    return portion ? `${nutrition} · ${portion}` : nutrition;
   }
 
   return (

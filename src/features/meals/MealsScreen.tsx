@@ -115,7 +115,6 @@ export function MealsScreen(): ReactElement {
           />
         )}
       </QueryContent>
-      <WaterCard localDate={localDate} />
       <ListCard>
         <ListRow
           icon={BookMarked}
@@ -125,6 +124,7 @@ export function MealsScreen(): ReactElement {
           onPress={() => router.push('/foods')}
         />
       </ListCard>
+      <WaterCard localDate={localDate} />
     </Screen>
   );
 }

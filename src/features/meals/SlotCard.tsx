@@ -90,7 +90,7 @@ export function SlotCard({ slot, day, pacing, onAdd }: SlotCardProps): ReactElem
     <Card testID={`slot-${slot}`} style={styles.card}>
       <Row style={styles.header}>
         <IconTile icon={SLOT_ICONS[slot]} tone="calories" size={34} />
-        <Row gap="none" align="baseline" wraps fills style={styles.titles}>
+        <Row gap="sm" align="baseline" wraps fills>
           <Text role="heading" variant="heading">
             {t(`meals.slots.${slot}`)}
           </Text>
@@ -124,7 +124,6 @@ export function SlotCard({ slot, day, pacing, onAdd }: SlotCardProps): ReactElem
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm },
   header: { marginEnd: -10, paddingVertical: spacing.xs },
-  titles: { columnGap: spacing.sm },
   copyRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
