@@ -14,6 +14,9 @@ import { listTrendPoints, type TrendPoint } from '../weight/weightTrend';
 import { filterByRange, summarizeRange, type RangeSummary, type ReportLog } from './rangeSummary';
 import { getWeekRange } from './weeklyReport';
 
+const MAX_FULLY_LISTED_SYMPTOM_COUNT = 100;
+const MIN_NOTABLE_SEVERITY = 4;
+
 export interface WeightChange {
   first: DailyWeight;
   last: DailyWeight;
@@ -47,6 +50,7 @@ export interface VisitReport {
   weeks: RangeSummary[];
   /** Omits daily doses without a note, which would fill a page for each six weeks. */
   doses: ReportedDose[];
+  /** Of a long list, keeps only the entries with a note or a high severity. */
   symptoms: ReportedSymptom[];
 }
 
@@ -101,7 +105,12 @@ function listReportedDoses(log: ReportLog, range: DateRange): ReportedDose[] {
 
 function listReportedSymptoms(log: ReportLog, range: DateRange): ReportedSymptom[] {
   const newestFirstDoses = [...log.doses].reverse();
-  return filterByRange(log.symptoms, range).map((symptom) => {
+  const symptoms = filterByRange(log.symptoms, range);
+  const listedSymptoms =
+    symptoms.length <= MAX_FULLY_LISTED_SYMPTOM_COUNT
+      ? symptoms
+      : symptoms.filter(({ notes, severity }) => notes !== '' || severity >= MIN_NOTABLE_SEVERITY);
+  return listedSymptoms.map((symptom) => {
     const dose = newestFirstDoses.find(({ takenAt }) => takenAt <= symptom.at);
     const daysSinceDose = dose ? countDaysBetween(dose.localDate, symptom.localDate) : null;
     return { ...symptom, daysSinceDose };

@@ -1,3 +1,4 @@
+import type { DateRange } from '@/core/localDate';
 import type { RangeSummary } from '@/core/reports/rangeSummary';
 import { convertMlToUnits } from '@/core/units';
 import type { Tone } from '@/design/colors';
@@ -76,6 +77,11 @@ export function formatChange({ t }: ReportContext, metric: AverageMetric, change
   const value = metric.formatValue(Math.abs(change));
   if (value === metric.formatValue(0)) return t('reports.weekly.noChange');
   return t(change < 0 ? 'units.negative' : 'units.positive', { value });
+}
+
+export function formatPeriod({ formatters }: ReportContext, range: DateRange): string {
+  if (range.startDate === range.endDate) return formatters.formatDate(range.startDate);
+  return formatters.formatDateRange(range);
 }
 
 /** Returns "3 of 4", or only the doses taken when none was expected. */

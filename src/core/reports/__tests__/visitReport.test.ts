@@ -75,6 +75,17 @@ test('counts the days from the dose that preceded each symptom', () => {
   expect(dayCounts).toEqual([null, 7, 1]);
 });
 
+test('beyond 100 symptoms, lists only those with a note or a high severity', () => {
+  const localDate = '2026-12-05';
+  const notableSymptoms = [
+    buildSymptom({ localDate, severity: 4 }),
+    buildSymptom({ localDate, notes: 'After dinner' }),
+  ];
+  const otherSymptoms = Array.from({ length: 99 }, () => buildSymptom({ localDate, severity: 3 }));
+  const report = buildReport({ symptoms: [...notableSymptoms, ...otherSymptoms] });
+  expect(report).toMatchObject({ symptoms: notableSymptoms, summary: { symptomCount: 101 } });
+});
+
 test('the weeks add up to the summary', () => {
   fc.assert(
     fc.property(

@@ -3,6 +3,7 @@ import type { VisitReport } from '@/core/reports/visitReport';
 
 import { describeVisitReport } from '../keyFigures';
 import type { ReportContext } from '../reportContext';
+import { formatPeriod } from '../reportMetrics';
 import { renderWeightChart } from './renderWeightChart';
 import {
   renderCaption,
@@ -70,17 +71,20 @@ function renderDetailPages(context: ReportContext, report: VisitReport): HtmlVal
       t('reports.visit.weekByWeek'),
       renderSummaryTable(context, weeks, {
         metricLabel: 'averageLabel',
-        formatRange: formatters.formatDateRange,
+        formatRange: (range) => formatPeriod(context, range),
       }),
     ),
     doses.length > 0 &&
       renderSection(t('shell.screens.doses'), [
-        renderDoseTable(context, doses),
         doses.length < summary.adherence.takenCount &&
           renderCaption(t('reports.visit.dailyDosesOmitted')),
+        renderDoseTable(context, doses),
       ]),
     symptoms.length > 0 &&
-      renderSection(t('shell.screens.symptoms'), renderSymptomTable(context, symptoms)),
+      renderSection(t('shell.screens.symptoms'), [
+        symptoms.length < summary.symptomCount && renderCaption(t('reports.visit.symptomsOmitted')),
+        renderSymptomTable(context, symptoms),
+      ]),
   ];
   return html`<div class="new-page">${sections}</div>`;
 }
@@ -94,7 +98,8 @@ export function renderVisitReport(context: ReportContext, report: VisitReport): 
     renderKeyFigures(figures, figures.length),
     renderChartSection(context, report),
     html`<div class="columns">
-      ${renderRecentPeriods(context, report)} ${renderSymptomTallies(context, summary.symptomTallies)}
+      ${renderRecentPeriods(context, report)}
+      ${renderSymptomTallies(context, summary.symptomTallies)}
     </div>`,
     renderQuestions(context),
     renderDisclaimer(context),

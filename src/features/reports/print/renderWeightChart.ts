@@ -1,6 +1,6 @@
 import type { DosePeriod } from '@/core/doses/dosePeriods';
 import type { DateRange, LocalDate } from '@/core/localDate';
-import { roundToDecimals } from '@/core/numbers';
+import { clamp, roundToDecimals } from '@/core/numbers';
 import { html, type Markup } from '@/core/reports/html';
 import type { VisitReport } from '@/core/reports/visitReport';
 import { convertKgToUnits } from '@/core/units';
@@ -20,7 +20,7 @@ const DATE_BASELINE = 207;
 /** Keeps a centred date label inside the chart. */
 const DATE_LABEL_HALF_WIDTH = 36;
 /** An estimate, because the text cannot be measured before the page is rendered. */
-const CHARACTER_WIDTH = 6;
+const CHARACTER_WIDTH = 6.4;
 
 function getX(localDate: LocalDate, range: DateRange): number {
   // A range of one day has no extent to divide.
@@ -28,12 +28,17 @@ function getX(localDate: LocalDate, range: DateRange): number {
   return roundToDecimals(PLOT.left + fraction * (PLOT.right - PLOT.left), 1);
 }
 
-function renderDoseBand({ formatters }: ReportContext, period: DosePeriod, range: DateRange): Markup {
+function renderDoseBand(
+  { formatters }: ReportContext,
+  period: DosePeriod,
+  range: DateRange,
+): Markup {
   const x = getX(period.startDate, range);
   const width = Math.max(1, getX(period.endDate, range) - x);
-  const label = [formatters.formatDose(period.doseMg), formatters.formatDoseValue(period.doseMg)].find(
-    (text) => text.length * CHARACTER_WIDTH <= width,
-  );
+  const label = [
+    formatters.formatDose(period.doseMg),
+    formatters.formatDoseValue(period.doseMg),
+  ].find((text) => text.length * CHARACTER_WIDTH <= width);
   // prettier-ignore
   return html`
     <line class="dose-start" x1="${x}" x2="${x}" y1="${PLOT.top}" y2="${BAND.top}" />
@@ -45,10 +50,12 @@ function renderDateLabels({ formatters }: ReportContext, range: DateRange): Mark
   const { unit, ticks } = buildDateAxis(range);
   const dateStyle = unit === 'day' ? 'monthDay' : 'medium';
   return [...new Set(ticks)].map((date) => {
-    const x = getX(date, range);
-    const anchor = x > SIZE.width - DATE_LABEL_HALF_WIDTH ? 'end' : 'middle';
+    const x = clamp(getX(date, range), {
+      min: DATE_LABEL_HALF_WIDTH,
+      max: SIZE.width - DATE_LABEL_HALF_WIDTH,
+    });
     // prettier-ignore
-    return html`<text x="${x}" y="${DATE_BASELINE}" text-anchor="${anchor}">${formatters.formatDate(date, dateStyle)}</text>`;
+    return html`<text x="${x}" y="${DATE_BASELINE}" text-anchor="middle">${formatters.formatDate(date, dateStyle)}</text>`;
   });
 }
 
@@ -70,7 +77,7 @@ export function renderWeightChart(context: ReportContext, report: VisitReport): 
   return html`<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}">
     ${axis.ticks.map((tick) => html`
       <line class="grid-line" x1="${PLOT.left}" x2="${PLOT.right}" y1="${getY(tick)}" y2="${getY(tick)}" />
-      <text x="0" y="${getY(tick)}" dominant-baseline="middle">${formatNumber(tick)}</text>`)}
+      <text x="${PLOT.left / 2}" y="${getY(tick)}" text-anchor="middle" dominant-baseline="middle">${formatNumber(tick)}</text>`)}
     ${dosePeriods.map((period) => renderDoseBand(context, period, range))}
     ${renderDateLabels(context, range)}
     ${points.map(({ x, weight }) => html`<circle class="weigh-in" cx="${x}" cy="${getY(weight)}" r="1.8" />`)}

@@ -8,7 +8,7 @@ import { PRINT_COLORS, REPORT_STYLES } from './reportStyles';
 export interface TableColumn<Row> {
   heading: string;
   /** Sets the cells' alignment and wrapping. */
-  kind: 'text' | 'date' | 'number' | 'notes';
+  kind: 'text' | 'date' | 'number' | 'count' | 'notes';
   renderCell(row: Row): HtmlValue;
 }
 
@@ -42,7 +42,7 @@ export function renderTable<Row>(columns: TableColumn<Row>[], rows: readonly Row
 function renderKeyFigure({ label, value, tone, change, details }: KeyFigure): Markup {
   return html`<div class="figure">
     <p class="figure-label" style="color: ${PRINT_COLORS[tone]}">${label}</p>
-    <p>
+    <p class="figure-line">
       <bdi class="figure-value">${value}</bdi>
       ${change !== undefined && html`<bdi class="figure-change">${change}</bdi>`}
     </p>
@@ -70,7 +70,10 @@ export function renderDocument(
     <html lang="${formatters.localeTag}" dir="${direction}">
       <head>
         <meta charset="utf-8" />
-        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; style-src 'unsafe-inline'"
+        />
         <title>${heading.title}</title>
         ${REPORT_STYLES}
       </head>

@@ -23,7 +23,7 @@ export const REPORT_STYLES = html`<style>
   }
   h1 { font-size: 24px; line-height: 1.2; }
   h2 { font-size: 13px; margin-block-end: 4px; break-after: avoid; }
-  section { margin-block-start: 14px; }
+  section { margin-block-start: 16px; }
   footer { margin-block-start: 14px; padding-block-start: 6px; border-block-start: 1px solid ${border}; }
   .caption { font-size: 10px; color: ${secondaryText}; }
   .user-text { white-space: pre-wrap; overflow-wrap: anywhere; }
@@ -38,7 +38,8 @@ export const REPORT_STYLES = html`<style>
   .figures { display: grid; gap: 8px; }
   .figure { padding: 9px 11px; border: 1px solid ${secondaryText}55; border-radius: 10px; break-inside: avoid; }
   .figure-label { font-weight: 600; }
-  .figure-value { font-size: 20px; font-weight: 700; white-space: nowrap; margin-inline-end: 2px; }
+  .figure-line { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: 7px; }
+  .figure-value { font-size: 20px; font-weight: 700; white-space: nowrap; }
   .figure-change { font-weight: 700; white-space: nowrap; }
   .columns { display: flex; gap: 24px; }
   .columns > :first-child { flex: 4; min-inline-size: 0; }
@@ -51,12 +52,14 @@ export const REPORT_STYLES = html`<style>
   th { font-size: 10px; font-weight: 600; color: ${secondaryText}; vertical-align: bottom; border-block-end: 1px solid ${secondaryText}; }
   td { border-block-end: 1px solid ${border}; }
   tr > :last-child { padding-inline-end: 0; }
-  .number { text-align: end; }
+  .number, .count { text-align: end; }
+  .count { inline-size: 10%; padding-inline-end: 6px; }
   td.number, td.date { white-space: nowrap; }
   .notes { inline-size: 36%; padding-inline-start: 12px; }
   table + .caption { margin-block-start: 3px; }
 
   svg { display: block; inline-size: 100%; direction: ltr; font-size: 10px; fill: ${secondaryText}; }
+  text { unicode-bidi: plaintext; }
   .grid-line { stroke: ${border}; }
   .weigh-in { fill: ${primary}; opacity: 0.4; }
   .trend { fill: none; stroke: ${primary}; stroke-width: 2.2; stroke-linejoin: round; stroke-linecap: round; }

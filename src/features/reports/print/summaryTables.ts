@@ -52,13 +52,11 @@ export function renderSymptomTallies(context: ReportContext, tallies: SymptomTal
   const { t, formatters } = context;
   const title = t('reports.visit.symptomsBySeverity');
   if (tallies.length === 0) return renderSection(title, renderCaption(t('reports.noneLogged')));
-  const severityColumns = SEVERITIES.map(
-    (severity, index): TableColumn<SymptomTally> => ({
-      heading: formatters.formatNumber(severity),
-      kind: 'number',
-      renderCell: ({ severityCounts }) => formatCount(context, severityCounts[index]),
-    }),
-  );
+  const severityColumns = SEVERITIES.map((severity, index): TableColumn<SymptomTally> => ({
+    heading: formatters.formatNumber(severity),
+    kind: 'count',
+    renderCell: ({ severityCounts }) => formatCount(context, severityCounts[index]),
+  }));
   const columns: TableColumn<SymptomTally>[] = [
     {
       heading: t('common.symptom'),

@@ -6,7 +6,7 @@ import { getMedicationName } from '@/features/medication/medicationText';
 import { getSeverityName } from '@/features/symptoms/severity';
 
 import type { ReportContext } from '../reportContext';
-import { MISSING_VALUE } from '../reportMetrics';
+import { formatPeriod, MISSING_VALUE } from '../reportMetrics';
 import { renderTable, renderUserText, type TableColumn } from './reportParts';
 
 function createDateColumn({ t, formatters }: ReportContext): TableColumn<{ localDate: LocalDate }> {
@@ -43,9 +43,13 @@ export function renderPeriodTable(context: ReportContext, periods: ReportedPerio
   return renderTable<ReportedPeriod>(
     [
       createDoseColumn(context),
-      { heading: t('reports.visit.period'), kind: 'text', renderCell: formatters.formatDateRange },
       {
-        heading: t('weight.perWeek'),
+        heading: t('reports.visit.period'),
+        kind: 'text',
+        renderCell: (period) => formatPeriod(context, period),
+      },
+      {
+        heading: t('reports.visit.weightPerWeek'),
         kind: 'number',
         renderCell: ({ kgPerWeek }) =>
           kgPerWeek === null
