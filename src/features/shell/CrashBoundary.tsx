@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { Component, type ReactNode } from 'react';
 
 import { logError } from '@/services/logError';
@@ -16,8 +17,14 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
     logError(error);
   }
 
+  /** The screen that failed would fail again, so a retry starts from Today. */
+  private retryFromToday = (): void => {
+    router.replace('/');
+    this.setState({ hasCrashed: false });
+  };
+
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
-    return <RecoveryScreen onRetry={() => this.setState({ hasCrashed: false })} />;
+    return <RecoveryScreen onRetry={this.retryFromToday} />;
   }
 }
