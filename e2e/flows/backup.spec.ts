@@ -28,7 +28,7 @@ async function restoreFile(page: Page, archive: Uint8Array, confirmLabel: string
 
 async function openDataScreen(page: Page): Promise<void> {
   await openDrawerScreen(page, 'Settings');
-  await pressButton(page, /^Your data/);
+  await pressButton(page, /^Backup and export/);
 }
 
 test('acceptance 10: export, clear the data and restore; a corrupted file changes nothing', async ({

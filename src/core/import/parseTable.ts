@@ -58,22 +58,27 @@ function readWeights({ rowNumber, getCell }: Row, header: TableHeader): SourceWe
 
 /** Shotsy joins the shots of one day with ` | ` in each of their columns. */
 function readDoses({ rowNumber, getCell }: Row): SourceDose[] {
-  const shotCount = getCell('shot') ? getCell('shot').split(SHOT_SEPARATOR).length : 0;
-  return Array.from({ length: shotCount }, (_, index) => {
-    const getPart = (column: ColumnName): string =>
-      shotCount === 1 ? getCell(column) : cleanCell(getCell(column).split(SHOT_SEPARATOR)[index]);
-    const [, medicationName = '', doseText = ''] = SHOT_PATTERN.exec(getPart('shot')) ?? [];
-    const isTaken = !getPart('taken') || TRUE_PATTERN.test(getPart('taken'));
+  if (!getCell('shot')) return [];
+  const shots = getCell('shot').split(SHOT_SEPARATOR);
+  // With one shot, a separator in another cell is ordinary text.
+  const [times, sites, takenFlags, notes] = (['time', 'site', 'taken', 'shotNotes'] as const).map(
+    (column) => (shots.length > 1 ? getCell(column).split(SHOT_SEPARATOR) : [getCell(column)]),
+  );
+  const date = getCell('date');
+  return shots.map((shot, index) => {
+    const takenText = cleanCell(takenFlags[index]);
+    const [, medicationName = '', doseText = ''] = SHOT_PATTERN.exec(cleanCell(shot)) ?? [];
+    const isTaken = !takenText || TRUE_PATTERN.test(takenText);
     return {
       kind: 'dose',
       rowNumber,
-      dateText: joinDateAndTime(getCell('date'), getPart('time')),
-      valueText: getPart('shot'),
+      dateText: joinDateAndTime(date, cleanCell(times[index])),
+      valueText: cleanCell(shot),
       medicationName: medicationName.trim(),
       form: 'injection',
       doseMg: parseNumber(doseText),
-      site: toInjectionSite(getPart('site')),
-      notes: getPart('shotNotes'),
+      site: toInjectionSite(cleanCell(sites[index])),
+      notes: cleanCell(notes[index]),
       skipReason: isTaken ? undefined : 'not_taken',
     };
   });
@@ -107,7 +112,7 @@ function readHeaderRow(cells: string[], previous: TableHeader): TableHeader | nu
 
 /** Reads the weigh-ins and shots of a delimited table. */
 export function parseTable(rawText: string): ParseImportResult {
-  const text = rawText.replace(/\r\n?/g, '\n');
+  const text = rawText.replace(/\r\n?/g, '\n').trimEnd();
   const firstHeader = findHeader(text);
   if (!firstHeader) return { status: 'columns_not_found' };
 
@@ -115,18 +120,20 @@ export function parseTable(rawText: string): ParseImportResult {
   let header: TableHeader | null = firstHeader;
   let refusal: ImportRefusal | undefined;
   let rowNumber = 0;
+  let dataRowCount = 0;
   Papa.parse<string[]>(text, {
     delimiter: firstHeader.delimiter,
     newline: '\n',
     step({ data: cells, errors }, parser) {
-      if (++rowNumber <= firstHeader.rowIndex + 1) return;
+      rowNumber++;
+      if (rowNumber <= firstHeader.rowIndex + 1 || cells.every((cell) => cell === '')) return;
       const nextHeader = readHeaderRow(cells, header ?? firstHeader);
       if (nextHeader !== undefined) header = nextHeader;
-      else if (header) entries.push(...readRow(cells, rowNumber, header));
+      else if (header) readRow(cells, rowNumber, header).forEach((entry) => entries.push(entry));
 
       // A stray quote merges the rows after it into one cell.
       if (errors.length > 0) refusal = { status: 'invalid_quotes', rowNumber };
-      if (entries.length > MAX_IMPORT_ENTRY_COUNT) refusal = { status: 'too_large' };
+      if (Math.max(++dataRowCount, entries.length) > MAX_IMPORT_ENTRY_COUNT) refusal = { status: 'too_large' };
       if (refusal) parser.abort();
     },
   });

@@ -22,7 +22,7 @@ export function DataScreen(): ReactElement {
   const { startRestore, isBusy } = useRestoreBackup();
   const deleteAllData = useDeleteAllData();
   return (
-    <Screen title={t('backup.title')}>
+    <Screen title={t('settings.backup')}>
       <BackupCard />
       <ListCard title={t('backup.bringInTitle')}>
         <ListRow
