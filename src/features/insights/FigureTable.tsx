@@ -51,11 +51,12 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
     return [title, ...details, ...values].join(', ');
   };
   return (
-    <View>
-      <Row aria-hidden gap="sm" align="flex-end" style={styles.headerRow}>
+    <View role="table">
+      <Row accessible role="row" gap="sm" align="flex-end" style={styles.headerRow}>
         {columns.map(({ header, flex }, index) => (
           <Text
             key={header}
+            role="columnheader"
             variant="caption"
             color="secondaryText"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -65,27 +66,30 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
           </Text>
         ))}
       </Row>
-      <View role="list">
-        {rows.map((row) => (
-          <View key={row.key} accessible role="listitem" aria-label={describeRow(row)}>
-            <Row aria-hidden gap="sm" style={styles.row}>
-              <View style={{ flex: columns[0].flex }}>
-                <Text variant="caption" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                  {row.title}
-                </Text>
-                {row.details?.map((detail) => (
-                  <Text key={detail} variant="micro" color="secondaryText">
-                    {detail}
-                  </Text>
-                ))}
-              </View>
-              {row.cells.map((cell, index) => (
-                <Cell key={index} {...cell} flex={columns[index + 1].flex} />
-              ))}
-            </Row>
+      {rows.map((row) => (
+        <Row
+          key={row.key}
+          accessible
+          role="row"
+          aria-label={describeRow(row)}
+          gap="sm"
+          style={styles.row}
+        >
+          <View role="rowheader" style={{ flex: columns[0].flex }}>
+            <Text variant="caption" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {row.title}
+            </Text>
+            {row.details?.map((detail) => (
+              <Text key={detail} variant="micro" color="secondaryText">
+                {detail}
+              </Text>
+            ))}
           </View>
-        ))}
-      </View>
+          {row.cells.map((cell, index) => (
+            <Cell key={index} {...cell} flex={columns[index + 1].flex} />
+          ))}
+        </Row>
+      ))}
     </View>
   );
 }
@@ -93,7 +97,7 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
 function Cell({ text, isBold, bar, flex }: FigureCell & { flex: number }): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="xs" style={{ flex }}>
+    <Column role="cell" gap="xs" style={{ flex }}>
       <Text
         variant="caption"
         weight={isBold ? 'bold' : 'regular'}
@@ -102,7 +106,11 @@ function Cell({ text, isBold, bar, flex }: FigureCell & { flex: number }): React
       >
         {text ?? DASH}
       </Text>
-      {bar && <ProgressBar {...bar} label={text ?? DASH} />}
+      {bar && (
+        <View aria-hidden>
+          <ProgressBar {...bar} label={text ?? DASH} />
+        </View>
+      )}
     </Column>
   );
 }
