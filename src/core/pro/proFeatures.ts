@@ -1,13 +1,22 @@
 import type { Entitlement } from '../entities';
 import { FREE_SCAN_COUNT } from '../limits';
 
-/** Every paid feature, in the order of the Pro screen. Anything that is not listed is free. */
-export const PRO_FEATURES = ['insights', 'doctorReport', 'unlimitedScans', 'photoCompare'] as const;
+/** Every gated feature. Setting one to false makes it free, and removes it from the Pro screen. */
+const REQUIRES_PRO = {
+  insights: true,
+  doctorReport: true,
+  unlimitedScans: true,
+  photoCompare: true,
+};
 
-export type ProFeature = (typeof PRO_FEATURES)[number];
+export type ProFeature = keyof typeof REQUIRES_PRO;
+
+export const PRO_FEATURES = (Object.keys(REQUIRES_PRO) as ProFeature[]).filter(
+  (feature) => REQUIRES_PRO[feature],
+);
 
 export function hasProAccess(feature: ProFeature, { isPro }: Pick<Entitlement, 'isPro'>): boolean {
-  return isPro || !PRO_FEATURES.includes(feature);
+  return isPro || !REQUIRES_PRO[feature];
 }
 
 /** Returns null when scans are unlimited. */

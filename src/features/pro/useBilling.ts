@@ -16,10 +16,10 @@ export type StoreRequest = 'getStatus' | 'buy' | 'restore';
 /** Sends a request to the store, and saves its answer to the entitlement. */
 export function useStoreMutation(): UseMutationResult<StoreResult, Error, StoreRequest> {
   const services = useServices();
-  return useMutation({
+  return useMutation<StoreResult, Error, StoreRequest>({
     // The purchase dialog causes a resume. One scope keeps that check from overwriting the purchase.
     scope: { id: 'billing' },
-    async mutationFn(request: StoreRequest) {
+    async mutationFn(request) {
       const result = await services.billing[request]();
       await saveStoreResult(services, result);
       return result;

@@ -68,7 +68,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
       )}
       <Row align="stretch">
         <StatTile label={t('common.protein')} value={formatters.formatGrams(recipe.proteinG)} />
-        <StatTile label={t('common.calories')} value={formatters.formatKcal(recipe.kcal)} />
+        <StatTile label={t('common.calories')} value={formatters.formatNumber(recipe.kcal)} />
         <StatTile label={t('recipes.time')} value={formatDuration(t, formatters, recipe.minutes)} />
       </Row>
       <IngredientsCard ingredients={recipe.ingredients} />
