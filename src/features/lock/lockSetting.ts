@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/core/localDate';
-import { getProfile, updateProfile } from '@/db/repositories/profileRepository';
+import { updateProfile } from '@/db/repositories/profileRepository';
 import type { Services } from '@/services/services';
 
 type LockStorage = Pick<Services, 'database' | 'secureStorage'>;
@@ -8,16 +8,16 @@ const LOCK_FLAG_KEY = 'lockEnabled';
 
 /**
  * Makes `Profile.lockEnabled` and the flag in secure storage agree. The lock is on if either is
- * set, so replacing the database does not turn it off. Without a profile the flag is stale: iOS
- * keeps secure storage after an uninstall.
+ * set, so replacing the database does not turn it off. `profileLockEnabled` is null without a
+ * profile; the flag is then stale, because iOS keeps secure storage after an uninstall.
  */
 export async function reconcileLockFlag(
   { database, secureStorage }: LockStorage,
+  profileLockEnabled: boolean | null,
   today: LocalDate,
 ): Promise<void> {
-  const profile = await getProfile(database);
-  if (!profile) return secureStorage.removeItem(LOCK_FLAG_KEY);
-  if (profile.lockEnabled) return secureStorage.setItem(LOCK_FLAG_KEY, 'true');
+  if (profileLockEnabled === null) return secureStorage.removeItem(LOCK_FLAG_KEY);
+  if (profileLockEnabled) return secureStorage.setItem(LOCK_FLAG_KEY, 'true');
   const isFlagSet = (await secureStorage.getItem(LOCK_FLAG_KEY)) !== null;
   if (isFlagSet) await updateProfile(database, { lockEnabled: true }, today);
 }

@@ -49,9 +49,8 @@ export function useAppLock(): AppLock {
   const services = useServices();
   const { appState, authentication, clock, screenPrivacy } = services;
   const { t } = useTranslation();
-  const profile = useOptionalProfile();
-  const hasProfile = profile !== null;
-  const isEnabled = profile?.lockEnabled ?? false;
+  const profileLockEnabled = useOptionalProfile()?.lockEnabled ?? null;
+  const isEnabled = profileLockEnabled === true;
   const [store] = useState(() => createLockStore(appState));
   const state = useSyncExternalStore(store.subscribe, store.getState);
   const [unlockResult, setUnlockResult] = useState<AuthenticationResult | null>(null);
@@ -92,8 +91,8 @@ export function useAppLock(): AppLock {
   }, [screenPrivacy, isEnabled]);
 
   useEffect(() => {
-    reconcileLockFlag(services, toLocalDate(clock.getNow())).catch(logError);
-  }, [services, clock, hasProfile, isEnabled]);
+    reconcileLockFlag(services, profileLockEnabled, toLocalDate(clock.getNow())).catch(logError);
+  }, [services, clock, profileLockEnabled]);
 
   const isPromptDue = isEnabled && shouldPrompt(state);
   const promptToUnlock = useEffectEvent(unlock);
