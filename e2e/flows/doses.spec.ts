@@ -55,8 +55,8 @@ test('acceptance 5: a swiped dose leaves the list, the due date and the dose tab
   await swipeToDelete(page, doseRow);
   await pressButton(page, 'Delete');
 
-  await expect(doseRow).toHaveCount(0);
   await expect(page.getByRole('heading', { name: 'Dose due today' })).toBeVisible();
+  await expect(doseRow).toHaveCount(0);
   await openDrawerScreen(page, 'Insights');
   await expect(doseTable).toContainText('7.5 mg');
   await expect(doseTable).not.toContainText('10 mg');

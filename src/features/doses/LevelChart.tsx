@@ -114,7 +114,7 @@ export function LevelChart({ curve, label }: LevelChartProps): ReactElement {
             variant="micro"
             weight="bold"
             isCentered
-            style={[styles.todayLabel, { start: nowX - TODAY_LABEL_WIDTH / 2 }]}
+            style={[styles.todayLabel, { left: nowX - TODAY_LABEL_WIDTH / 2 }]}
           >
             {t('common.today')}
           </Text>
@@ -126,7 +126,7 @@ export function LevelChart({ curve, label }: LevelChartProps): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { height: SVG_HEIGHT + LABEL_HEIGHT },
-  levelLabel: { position: 'absolute', end: 0, height: LABEL_HEIGHT, justifyContent: 'center' },
-  startLabel: { position: 'absolute', start: 0, top: SVG_HEIGHT },
+  levelLabel: { position: 'absolute', right: 0, height: LABEL_HEIGHT, justifyContent: 'center' },
+  startLabel: { position: 'absolute', left: 0, top: SVG_HEIGHT },
   todayLabel: { position: 'absolute', top: SVG_HEIGHT, width: TODAY_LABEL_WIDTH },
 });

@@ -46,10 +46,15 @@ function LogDoseButton({ medication }: { medication: Medication }): ReactElement
     });
   }
 
-  if (medication.form === 'pill') {
-    return <Button label={t('doses.pillTaken')} isCompact onPress={savePill} />;
-  }
-  return <Button label={t('doses.log')} isCompact onPress={() => openSheet(<DoseSheet />)} />;
+  const isPill = medication.form === 'pill';
+  return (
+    <Button
+      label={t(isPill ? 'doses.pillTaken' : 'doses.log')}
+      isCompact
+      onPress={isPill ? savePill : () => openSheet(<DoseSheet />)}
+      style={styles.button}
+    />
+  );
 }
 
 function useStatusTitle(status: DoseStatus, isPill: boolean): string {
@@ -81,7 +86,7 @@ function ScheduleCard({ medication, lastDose }: DoseSchedule): ReactElement {
 
   return (
     <Card>
-      <Row gap="sm" justify="flex-end" wraps>
+      <Row gap="sm" wraps>
         <Row style={styles.summary}>
           <IconTile icon={icon} tone="dose" />
           <Column gap="none" fills>
@@ -117,5 +122,8 @@ export function NextDoseCard(): ReactElement {
   );
 }
 
-/** The action moves to its own line when less than `flexBasis` remains beside it. */
-const styles = StyleSheet.create({ summary: { flexGrow: 1, flexBasis: 170 } });
+/** The button fills its own line when less than `flexBasis` remains beside it. */
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1000, flexBasis: 170 },
+  button: { flexGrow: 1 },
+});

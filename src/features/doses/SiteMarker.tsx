@@ -35,7 +35,7 @@ export function SiteMarker({
   const styles = useStyles();
   const { x, y } = SITE_POSITIONS[site];
   const position = {
-    start: FIGURE_WIDTH / 2 + x - MIN_TOUCH_SIZE / 2,
+    left: FIGURE_WIDTH / 2 + x - MIN_TOUCH_SIZE / 2,
     top: y - MIN_TOUCH_SIZE / 2,
   };
   const selectedStyle = isRecent ? styles.selectedRecentDot : styles.selectedDot;

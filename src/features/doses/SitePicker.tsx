@@ -94,5 +94,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: { borderRadius: radius.tile, backgroundColor: colors.background },
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   map: { alignItems: 'center' },
-  sideLabels: { position: 'absolute', start: spacing.lg, end: spacing.lg, bottom: spacing.md },
+  sideLabels: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
 }));

@@ -16,7 +16,6 @@ const SCALE_START_X = BARREL.x + 4;
 const SCALE_WIDTH = 216;
 const STOPPER_WIDTH = 12;
 const THUMB_REST_X = WIDTH - 8;
-/** A numbered mark is every 5 or 10 marks, and a long one every 5. */
 const MARKS_PER_LONG_MARK = 5;
 /** The cap color of U-100 syringes. */
 const HUB_COLOR = '#F59E0B';
