@@ -46,7 +46,7 @@ export function BadgeCelebration({ badges }: { badges: readonly BadgeStatus[] })
           <BadgeArtwork badge={featuredBadge} />
         </Animated.View>
         <Column gap="none" fills>
-          <Text variant="caption" weight="bold" color="primary">
+          <Text variant="caption" weight="bold" onTint="primary">
             {heading}
           </Text>
           <Text variant="heading" numberOfLines={2}>
@@ -59,7 +59,7 @@ export function BadgeCelebration({ badges }: { badges: readonly BadgeStatus[] })
   );
 }
 
-const useStyles = createThemedStyles(({ raisedSurface }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   position: {
     position: 'absolute',
     start: spacing.lg,
@@ -68,12 +68,14 @@ const useStyles = createThemedStyles(({ raisedSurface }) => ({
     pointerEvents: 'none',
   },
   banner: {
-    ...raisedSurface,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.card,
+    borderWidth: 1.5,
+    borderColor: colors.primary,
+    backgroundColor: colors.tints.primary,
     boxShadow: '0 12px 32px rgba(11, 18, 32, 0.3)',
   },
 }));

@@ -16,7 +16,7 @@ import { ScreenFrame, useContentPadding } from '@/features/layout/Screen';
 import { useSheet } from '@/features/overlays/useSheet';
 import { useFormatters } from '@/i18n/useFormatters';
 
-import { describeNutrition } from './describeFood';
+import { describeFood } from './describeFood';
 import { FoodSearchField } from './FoodSearchField';
 import { FoodSheet } from './FoodSheet';
 import { useFoodIndexQuery } from './useFoods';
@@ -29,8 +29,7 @@ function FoodRow({ food }: { food: Food }): ReactElement {
     <Card style={styles.row}>
       <ListRow
         title={food.name}
-        subtitle={describeNutrition(t, formatters, food)}
-        note={food.servingLabel ?? undefined}
+        subtitle={describeFood(t, formatters, food)}
         hasChevron
         onPress={() => openSheet(<FoodSheet food={food} />)}
       />

@@ -29,3 +29,15 @@ export function describeNutrition(
   const { proteinG, kcal } = calculateMealTotals(food, servings);
   return t('foods.summary', { protein: formatGrams(proteinG), kcal: formatKcal(kcal) });
 }
+
+/** "17 g protein · 100 kcal · 1 container (170 g)" */
+export function describeFood(
+  t: TFunction,
+  formatters: Formatters,
+  food: FoodDetails,
+  servings = 1,
+): string {
+  const portion = servings === 1 ? food.servingLabel : t('meals.servingCount', { count: servings });
+  const nutrition = describeNutrition(t, formatters, food, servings);
+  return portion ? `${nutrition} · ${portion}` : nutrition;
+}

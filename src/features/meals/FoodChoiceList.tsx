@@ -8,7 +8,7 @@ import { Column, Divider, Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
 import { Tag } from '@/design/Tag';
 import { Text } from '@/design/Text';
-import { describeNutrition } from '@/features/foods/describeFood';
+import { describeFood } from '@/features/foods/describeFood';
 import { useFormatters } from '@/i18n/useFormatters';
 
 export type FoodChoice = Pick<NewMeal, 'food' | 'servings'>;
@@ -37,13 +37,6 @@ export function FoodChoiceList({
   const formatters = useFormatters();
   if (choices.length === 0) return null;
 
-  function describeChoice({ food, servings }: FoodChoice): string {
-    const portion =
-      servings === 1 ? food.servingLabel : t('meals.servingCount', { count: servings });
-    const nutrition = describeNutrition(t, formatters, food, servings);
-    return portion ? `${nutrition} · ${portion}` : nutrition;
-  }
-
   return (
     <Column gap="none">
       <Text role="heading" variant="caption" weight="bold" color="secondaryText">
@@ -58,7 +51,7 @@ export function FoodChoiceList({
               <Column fills>
                 <ListRow
                   title={name}
-                  subtitle={describeChoice(choice)}
+                  subtitle={describeFood(t, formatters, choice.food, choice.servings)}
                   trailing={
                     loggedNames.includes(name) && <Tag label={t('meals.added')} tone="protein" />
                   }

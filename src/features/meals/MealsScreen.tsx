@@ -7,7 +7,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MEAL_SLOTS, type MealSlot } from '@/core/entities';
-import type { LocalDate } from '@/core/localDate';
 import { sumNutrition } from '@/core/meals/nutrition';
 import { calculateProteinPacing } from '@/core/meals/proteinPacing';
 import { Button, IconButton } from '@/design/Button';
@@ -29,6 +28,7 @@ import { FrequentStrip } from './FrequentStrip';
 import type { MealDay } from './loadMealData';
 import { openMealSource } from './openMealSource';
 import { SlotCard } from './SlotCard';
+import { useMealDestination } from './useMealDestination';
 import { useFrequentFoodsQuery, useMealDayQuery } from './useMealQueries';
 import { WeekStrip } from './WeekStrip';
 
@@ -81,8 +81,9 @@ export function MealsScreen(): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const today = useToday();
+  const { localDate: requestedDate } = useMealDestination();
   // Undefined while today is selected, so that the screen follows midnight.
-  const [otherDate, setOtherDate] = useState<LocalDate>();
+  const [otherDate, setOtherDate] = useState(requestedDate === today ? undefined : requestedDate);
   const localDate = otherDate ?? today;
   const dayQuery = useMealDayQuery(localDate);
   return (

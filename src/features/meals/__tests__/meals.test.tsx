@@ -162,6 +162,11 @@ describe('dates', () => {
     ]);
   });
 
+  test('a link opens the day in its date parameter', async () => {
+    await renderApp({ url: `/meals?date=${YESTERDAY}` });
+    expect(screen.getByRole('radio', { name: 'Saturday, January 9' })).toBeChecked();
+  });
+
   test('an earlier week is reachable', async () => {
     await renderApp({ url: '/meals', seed: seedMeal({ localDate: '2027-01-03' }) });
     await pressButton('Previous week');
