@@ -32,6 +32,17 @@ export const scenes: Scene[] = [
     act: (page) => pressRadio(page, 'All time'),
   },
   { name: 'weight-reading', url, act: (page) => page.getByRole('slider').click() },
+  {
+    name: 'weight-outdated',
+    url,
+    async act(page) {
+      await page.evaluate(() => {
+        window.andante.clock.setNow(new Date('2027-03-20T12:00:00Z'));
+        window.andante.appState.setStatus('active');
+      });
+      await pressRadio(page, '1 month');
+    },
+  },
   { name: 'weight-sheet', url, act: (page) => pressButton(page, 'Add weigh-in') },
   { name: 'weight-edit', url, act: (page) => pressButton(page, /^Yesterday/) },
   {

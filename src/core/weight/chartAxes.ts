@@ -7,7 +7,7 @@ const WEIGHT_STEPS = [1, 2, 4, 5, 10, 20, 25, 50, 100, 200, 250];
 const MIN_WEIGHT_SPAN = 3;
 const WEIGHT_MARGIN_RATIO = 0.1;
 const MAX_DAY_AXIS_DAY_COUNT = 70;
-const DAY_STEPS = [2, 4, 7, 14, 21];
+const DAY_STEPS = [2, 4, 7, 8, 14, 21];
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240];
 const MONTHS_PER_YEAR = 12;
 

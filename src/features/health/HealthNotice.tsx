@@ -6,38 +6,30 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/design/Button';
 import { Notice } from '@/design/Notice';
 import { spacing } from '@/design/tokens';
-import { useToast } from '@/features/overlays/useToast';
-import { logError } from '@/services/logError';
-import { useServices } from '@/services/useServices';
 
-import { useHealthStoreName } from './useHealthSync';
+import { useHealthStoreName, useOpenHealthStore } from './useHealthSync';
 
 interface HealthNoticeProps {
   message: string;
   isWarning?: boolean;
-  /** Adds a button that opens the health store. */
-  actionLabel?: string;
 }
 
-export function HealthNotice({ message, isWarning, actionLabel }: HealthNoticeProps): ReactElement {
+/** Explains a problem with the sync, and leads to the health store, where the user can solve it. */
+export function HealthNotice({ message, isWarning }: HealthNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const { healthStore } = useServices();
   const store = useHealthStoreName();
-  const showToast = useToast();
-
-  function openStore(): void {
-    healthStore.openSettings().catch((error: unknown) => {
-      logError(error);
-      showToast({ message: t('health.failed', { store }), isError: true });
-    });
-  }
-
+  const openStore = useOpenHealthStore();
+  const tone = isWarning ? 'calories' : 'primary';
   return (
     <View style={styles.container}>
-      <Notice icon={Info} tone={isWarning ? 'calories' : 'primary'} message={message} isAlert>
-        {actionLabel && (
-          <Button label={actionLabel} onPress={openStore} isCompact style={styles.action} />
-        )}
+      <Notice icon={Info} tone={tone} message={message} isAlert>
+        <Button
+          label={t('health.openStore', { store })}
+          tone={tone}
+          onPress={openStore}
+          isCompact
+          style={styles.action}
+        />
       </Notice>
     </View>
   );

@@ -19,6 +19,7 @@ import { HEALTH_DIRECTIONS, PROFILE_FLAGS } from './syncHealthStore';
 import {
   useHealthAvailabilityQuery,
   useHealthStoreName,
+  useOpenHealthStore,
   useStartSync,
   useSyncStateQuery,
   useSyncStatus,
@@ -48,6 +49,7 @@ export function HealthCard({ title }: { title?: string }): ReactElement {
   const { t } = useTranslation();
   const { healthStore } = useServices();
   const store = useHealthStoreName();
+  const openStore = useOpenHealthStore();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const { data: availability = 'available' } = useHealthAvailabilityQuery();
@@ -69,27 +71,31 @@ export function HealthCard({ title }: { title?: string }): ReactElement {
   }
 
   function renderNotice(): ReactElement | null {
-    const actionLabel = t('health.openStore', { store });
     if (accessRequest.data === false) {
       const message = t(`health.${accessRequest.variables}.refused`, { store });
-      return <HealthNotice message={message} actionLabel={actionLabel} isWarning />;
+      return <HealthNotice message={message} isWarning />;
     }
     if (accessRequest.isError || (isSyncOn && syncStatus === 'error')) {
       return <HealthNotice message={t('health.failed', { store })} isWarning />;
     }
     if (profile.healthSyncIn && (historyStatus === 'empty' || historyStatus === 'limited')) {
       const message = t(`health.${historyStatus}.${healthStore.provider}`);
-      return <HealthNotice message={message} actionLabel={actionLabel} />;
+      return <HealthNotice message={message} />;
     }
     return null;
   }
 
   if (availability !== 'available') {
+    const canUpdate = availability === 'update_required';
     return (
       <ListCard title={title}>
-        <HealthNotice
-          message={t(`health.${availability}`, { store })}
-          actionLabel={availability === 'update_required' ? t('health.update') : undefined}
+        <ListRow
+          icon={HeartPulse}
+          tone="neutral"
+          title={store}
+          subtitle={t(`health.${availability}`)}
+          hasChevron={canUpdate}
+          onPress={canUpdate ? openStore : undefined}
         />
       </ListCard>
     );

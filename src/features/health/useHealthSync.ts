@@ -25,6 +25,19 @@ export function useHealthStoreName(): string {
   return t(`health.providers.${useServices().healthStore.provider}`);
 }
 
+export function useOpenHealthStore(): () => void {
+  const { t } = useTranslation();
+  const { healthStore } = useServices();
+  const store = useHealthStoreName();
+  const showToast = useToast();
+  return () => {
+    healthStore.openSettings().catch((error: unknown) => {
+      logError(error);
+      showToast({ message: t('health.failed', { store }), isError: true });
+    });
+  };
+}
+
 /** Checks again on resume, since the user may have installed or updated the store. */
 export function useHealthAvailabilityQuery(): UseQueryResult<HealthAvailability> {
   const { healthStore } = useServices();

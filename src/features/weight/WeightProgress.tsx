@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ListCard } from '@/design/Card';
 import { Row } from '@/design/layout';
@@ -13,11 +14,23 @@ import { useFormatters } from '@/i18n/useFormatters';
 import type { WeightSummary } from './loadWeightSummary';
 import { MISSING_FIGURE } from './WeightTrendTile';
 
+/** On a narrow screen or with large text, the tiles wrap instead of their figures. */
+const MIN_TILE_WIDTH = 100;
+
 /** The plateau banner, the key figures and the goal's projection. */
 export function WeightProgress({ summary }: { summary: WeightSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatNumber, formatWeight, formatWeightChange } = useFormatters();
   const { profile, trendKg, rate, plateau, projection } = summary;
+  const { fontScale } = useWindowDimensions();
+  const tiles = [
+    {
+      label: t('weight.perWeek'),
+      value: rate ? formatWeightChange(rate.kgPerWeek) : MISSING_FIGURE,
+    },
+    { label: t('weight.toGoal'), value: formatWeight(Math.max(0, trendKg - profile.goalWeightKg)) },
+    { label: t('weight.calorieGoal'), value: formatNumber(profile.calorieGoal) },
+  ];
   return (
     <>
       {plateau && (
@@ -27,16 +40,16 @@ export function WeightProgress({ summary }: { summary: WeightSummary }): ReactEl
           message={t('weight.plateau.message', { weight: formatWeight(plateau.trendKg) })}
         />
       )}
-      <Row align="stretch">
-        <StatTile
-          label={t('weight.perWeek')}
-          value={rate ? formatWeightChange(rate.kgPerWeek) : MISSING_FIGURE}
-        />
-        <StatTile
-          label={t('weight.toGoal')}
-          value={formatWeight(Math.max(0, trendKg - profile.goalWeightKg))}
-        />
-        <StatTile label={t('weight.calorieGoal')} value={formatNumber(profile.calorieGoal)} />
+      <Row align="stretch" wraps>
+        {tiles.map((tile) => (
+          <Row
+            key={tile.label}
+            align="stretch"
+            style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}
+          >
+            <StatTile {...tile} />
+          </Row>
+        ))}
       </Row>
       <ListCard>
         <ListRow

@@ -67,6 +67,6 @@ test('a failed sync shows a message until a retry succeeds', async () => {
 
 test('a device without a health store has an explanation and no switch', async () => {
   await renderApp({ url, modes: { healthStore: 'unavailable' } });
-  expect(screen.getByText(/isn’t available on this device/)).toBeOnTheScreen();
+  expect(screen.getByText('Not available on this device')).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 });

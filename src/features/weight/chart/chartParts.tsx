@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
-import type { DateRange, LocalDate } from '@/core/localDate';
+import { countDaysBetween, type DateRange, type LocalDate } from '@/core/localDate';
 import {
   buildDateAxis,
   getDateFraction,
@@ -18,6 +18,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 
 export const WEIGHT_LABEL_WIDTH = 36;
 
+const DAYS_PER_YEAR = 365;
 const LABEL_HEIGHT = 20;
 const DATE_LABEL_WIDTH = 72;
 const MARKER_SIZE = 14;
@@ -98,8 +99,10 @@ export function DateLabels({ range }: { range: DateRange }): ReactElement {
   const { unit, ticks } = buildDateAxis(range);
   const visibleTicks = ticks.filter((tick) => getDateFraction(tick, range) >= MIN_DATE_FRACTION);
   // A month's name is ambiguous across years, so January shows its year instead.
+  const repeatsMonths =
+    unit === 'month' && countDaysBetween(range.startDate, range.endDate) > DAYS_PER_YEAR;
   const getStyle = (tick: LocalDate): DateStyle =>
-    unit === 'month' && tick.endsWith('-01-01') ? 'year' : DATE_STYLES[unit];
+    repeatsMonths && tick.endsWith('-01-01') ? 'year' : DATE_STYLES[unit];
   return (
     <View aria-hidden style={styles.strip}>
       {visibleTicks.map((tick) => (
