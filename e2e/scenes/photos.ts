@@ -29,13 +29,13 @@ export const scenes: Scene[] = [
   { name: 'photos-compare', url: '/photo-compare', setup: withPro, act: addSamplePhotos },
   { name: 'photos-compare-locked', url: '/photo-compare' },
   { name: 'photos-compare-empty', url: '/photo-compare', setup: withPro },
-  { name: 'photos-picture', url: '/progress-picture', act: addSamplePhotos, height: 1020 },
+  { name: 'photos-picture', url: '/progress-picture', act: addSamplePhotos, height: 1100 },
   {
     name: 'photos-picture-pair',
     url: '/progress-picture',
     setup: withPro,
     act: addSamplePhotos,
-    height: 1130,
+    height: 1220,
   },
   { name: 'photos-picture-no-photo', url: '/progress-picture' },
 ];

@@ -5,7 +5,7 @@ const modes = { billing: 'subscribed' };
 const profile = { visitQuestions: 'What can I do about the nausea on day two?' };
 
 export const scenes: Scene[] = [
-  { name: 'reports', url: '/reports', setup: { now: '2027-01-09T19:30:00.000Z' }, height: 1560 },
+  { name: 'reports', url: '/reports', height: 1680 },
   { name: 'reports-new-user', url: '/reports', setup: { sample: 'new_user' } },
   {
     name: 'reports-empty',

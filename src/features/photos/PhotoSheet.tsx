@@ -18,7 +18,7 @@ export function PhotoSheet({ photo }: { photo: Photo }): ReactElement {
   const { units, weightUnit } = useFormatters();
   const { formatText, createSchema } = useWeightInput(units);
   const { timestampSchema } = useFieldSchemas();
-  const { saveEntry } = usePhotoMutations();
+  const { editPhoto } = usePhotoMutations();
   const form = useSchemaForm(
     z.object({
       timestamp: timestampSchema,
@@ -38,7 +38,7 @@ export function PhotoSheet({ photo }: { photo: Photo }): ReactElement {
       form={form}
       saveLabel={t('common.save')}
       onSave={({ timestamp: { instant, localDate }, weightKg }) =>
-        saveEntry({ ...photo, date: instant, localDate, weightKg }, photo)
+        editPhoto({ ...photo, date: instant, localDate, weightKg }, photo)
       }
     >
       <FormTimestampField control={form.control} name="timestamp" />

@@ -34,7 +34,7 @@ function PhotoViewer({ photos, photo }: { photos: Photo[]; photo: Photo }): Reac
   const { t } = useTranslation();
   const { formatDate, formatWeight } = useFormatters();
   const { openSheet } = useSheet();
-  const { deleteEntry } = usePhotoMutations();
+  const { removePhoto } = usePhotoMutations();
   const isRtl = useIsRtl();
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
@@ -45,7 +45,7 @@ function PhotoViewer({ photos, photo }: { photos: Photo[]; photo: Photo }): Reac
     });
 
   async function deleteAndLeave(): Promise<void> {
-    if (await deleteEntry(photo)) goBack();
+    if (await removePhoto(photo)) goBack();
   }
 
   const actions = (
@@ -55,7 +55,12 @@ function PhotoViewer({ photos, photo }: { photos: Photo[]; photo: Photo }): Reac
         label={t('common.edit')}
         onPress={() => openSheet(<PhotoSheet photo={photo} />)}
       />
-      <IconButton icon={Trash} label={t('common.delete')} color="symptom" onPress={deleteAndLeave} />
+      <IconButton
+        icon={Trash}
+        label={t('common.delete')}
+        color="symptom"
+        onPress={deleteAndLeave}
+      />
     </>
   );
   const strip = (

@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Photo } from '@/core/entities';
-import { deletePhoto, listPhotos } from '@/db/repositories/photoRepository';
+import { deletePhoto, listPhotos, savePhoto } from '@/db/repositories/photoRepository';
 import { useToday } from '@/features/data/clock';
 import { useDatabaseQuery } from '@/features/data/useDatabaseQuery';
-import { useEntryMutations, type EntryMutations } from '@/features/data/useEntryMutations';
 import { useUndoableWrite } from '@/features/data/useUndoableWrite';
+import { useConfirmation } from '@/features/overlays/useConfirmation';
 import { useToast } from '@/features/overlays/useToast';
 import type { PickedImage } from '@/services/imagePicker/imagePicker';
 import { logError } from '@/services/logError';
@@ -30,31 +30,48 @@ export function usePictureDataQuery(): UseQueryResult<PictureData> {
   });
 }
 
-/** A deleted photo's file stays for Undo, until the file cleanup at the next launch. */
-export function usePhotoMutations(): EntryMutations<Photo> {
-  const { t } = useTranslation();
-  return useEntryMutations({
-    save: savePhotoWithWeight,
-    remove: deletePhoto,
-    getSavedMessage: () => t('photos.saved'),
-    deletedMessage: t('photos.deleted'),
-    deleteTitle: t('photos.deleteTitle'),
-    deleteMessage: t('photos.deleteMessage'),
-  });
+/** Each function offers Undo, and resolves to true once the change is stored. */
+interface PhotoMutations {
+  addPhoto(image: PickedImage): Promise<boolean>;
+  editPhoto(photo: Photo, previousPhoto: Photo): Promise<boolean>;
+  /** Asks for confirmation first. The file stays for Undo, until the cleanup at the next launch. */
+  removePhoto(photo: Photo): Promise<boolean>;
 }
 
-/** Returns a function that stores `image` as a new photo and resolves to its success. */
-export function useAddPhoto(): (image: PickedImage) => Promise<boolean> {
+export function usePhotoMutations(): PhotoMutations {
   const { t } = useTranslation();
   const services = useServices();
   const runUndoableWrite = useUndoableWrite();
-  return (image) => {
-    const id = services.createId();
-    return runUndoableWrite({
-      write: () => storePhoto(services, id, image),
-      undo: (database) => deletePhoto(database, id),
-      message: t('photos.saved'),
-    });
+  const requestConfirmation = useConfirmation();
+  return {
+    addPhoto(image) {
+      const id = services.createId();
+      return runUndoableWrite({
+        write: () => storePhoto(services, id, image),
+        undo: (database) => deletePhoto(database, id),
+        message: t('photos.saved'),
+      });
+    },
+    editPhoto: (photo, previousPhoto) =>
+      runUndoableWrite({
+        write: (database) => savePhotoWithWeight(database, photo),
+        undo: (database) => savePhoto(database, previousPhoto),
+        message: t('common.changesSaved'),
+      }),
+    async removePhoto(photo) {
+      const isConfirmed = await requestConfirmation({
+        title: t('photos.deleteTitle'),
+        message: t('photos.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+      return runUndoableWrite({
+        write: (database) => deletePhoto(database, photo.id),
+        undo: (database) => savePhoto(database, photo),
+        message: t('photos.deleted'),
+      });
+    },
   };
 }
 
@@ -62,7 +79,7 @@ export function useAddPhoto(): (image: PickedImage) => Promise<boolean> {
 export function usePendingPhotoRecovery(): void {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
-  const addPhoto = useAddPhoto();
+  const { addPhoto } = usePhotoMutations();
   const showToast = useToast();
   const handleImage = useEffectEvent((image: PickedImage | null) => image && addPhoto(image));
   const handleError = useEffectEvent((error: unknown) => {

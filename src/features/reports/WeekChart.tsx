@@ -36,7 +36,7 @@ export function WeekChart({
 }): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { formatDate } = useFormatters();
+  const { formatDate, today } = useFormatters();
   const values = days.flatMap((day) => day.averages[metric.name] ?? []);
   if (values.length === 0) return null;
   const getHeight = createScale(metric, values);
@@ -45,11 +45,17 @@ export function WeekChart({
     (day) => `${formatDate(day.range.startDate, 'weekday')} ${formatAverage(metric, day)}`,
   );
 
-  function renderMark(value: number): ReactElement {
+  function renderMark(value: number, isToday: boolean): ReactElement {
     return metric.name === 'weightKg' ? (
       <View style={[styles.dot, { backgroundColor, marginBottom: getHeight(value) }]} />
     ) : (
-      <View style={[styles.bar, { backgroundColor, height: getHeight(value) }]} />
+      <View
+        style={[
+          styles.bar,
+          isToday && styles.incomplete,
+          { backgroundColor, height: getHeight(value) },
+        ]}
+      />
     );
   }
 
@@ -66,7 +72,7 @@ export function WeekChart({
             <Text variant="micro" weight="semibold" color="secondaryText" numberOfLines={1}>
               {value === null ? MISSING_VALUE : metric.formatMark(value)}
             </Text>
-            {value !== null && renderMark(value)}
+            {value !== null && renderMark(value, range.startDate === today)}
           </View>
           <Text variant="micro" color="secondaryText" isCentered>
             {formatDate(range.startDate, 'weekdayNarrow')}
@@ -89,5 +95,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   bar: { width: 22, borderTopStartRadius: 7, borderTopEndRadius: 7 },
+  incomplete: { opacity: 0.5 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
 }));

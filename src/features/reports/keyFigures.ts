@@ -42,8 +42,13 @@ export function describeWeeklyReport(
   function compareWeeks(
     formatSummary: (summary: RangeSummary) => string,
   ): Pick<KeyFigure, 'value' | 'details'> {
-    const value = previousWeek.isEmpty ? MISSING_VALUE : formatSummary(previousWeek);
-    return { value: formatSummary(week), details: [t('reports.weekly.weekBefore', { value })] };
+    const value = formatSummary(week);
+    const previousValue = previousWeek.isEmpty ? MISSING_VALUE : formatSummary(previousWeek);
+    const details = value === MISSING_VALUE ? [t('reports.noneLogged')] : [];
+    if (previousValue !== MISSING_VALUE) {
+      details.push(t('reports.weekly.weekBefore', { value: previousValue }));
+    }
+    return { value, details };
   }
 
   function describeAverage(metric: AverageMetric): KeyFigure {
