@@ -96,7 +96,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}
