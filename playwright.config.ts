@@ -28,6 +28,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'e2e/benchmark', workers: 1 },
   ],
   webServer: previewUrl
     ? undefined
