@@ -44,7 +44,7 @@ test('acceptance 5: a swiped dose leaves the list, the due date and the dose tab
   page,
 }) => {
   const doseRow = page.getByRole('button', { name: /^Yesterday.*10\smg$/ });
-  const doseTable = page.getByTestId('dose-loss').getByRole('list');
+  const doseTable = page.getByTestId('dose-loss').getByRole('table');
   await openApp(page, '/doses');
   await logDose(page, '2027-01-09 08:00', /^10\smg$/);
   await expect(page.getByRole('heading', { name: 'Dose in 6 days' })).toBeVisible();

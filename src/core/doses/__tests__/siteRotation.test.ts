@@ -1,5 +1,6 @@
-import { buildDose } from '@dev/testing/builders';
 import fc from 'fast-check';
+
+import { buildDose } from '@dev/testing/builders';
 
 import { INJECTION_SITES, type DoseEntry, type InjectionSite } from '../../entities';
 import { addDays } from '../../localDate';

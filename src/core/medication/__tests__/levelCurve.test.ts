@@ -1,5 +1,6 @@
-import { buildDose, buildMedication, TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
 import fc from 'fast-check';
+
+import { buildDose, buildMedication, TEST_NOW, TEST_TODAY } from '@dev/testing/builders';
 
 import type { DoseEntry } from '../../entities';
 import { addDays, MS_PER_DAY } from '../../localDate';

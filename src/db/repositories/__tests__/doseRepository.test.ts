@@ -1,10 +1,10 @@
-import { openNodeDatabase } from '@dev/node/openNodeDatabase';
-import { buildDose, buildMedication } from '@dev/testing/builders';
 import fc from 'fast-check';
 
 import { getSiteRotation } from '@/core/doses/siteRotation';
 import { INJECTION_SITES, type DoseEntry } from '@/core/entities';
 import { addDays, ALL_DATES } from '@/core/localDate';
+import { openNodeDatabase } from '@dev/node/openNodeDatabase';
+import { buildDose, buildMedication } from '@dev/testing/builders';
 
 import type { Database } from '../../database';
 import {
