@@ -1,6 +1,6 @@
-import type { ServingNutrition } from '../meals/nutrition';
 import { EVERYDAY_FOOD_TABLE, type Portion } from './everydayFoodTable';
 import { scaleToAmount } from './foodDraft';
+import type { ServingNutrition } from '../meals/nutrition';
 
 export type EverydayFoodKey = keyof typeof EVERYDAY_FOOD_TABLE;
 

@@ -26,6 +26,11 @@ async function findStoredFood(database: Database, food: Food): Promise<Food | nu
   return findManualFoodByName(database, food.name);
 }
 
+/** A stored label still describes the serving only while the serving's energy is unchanged. */
+function getUnchangedServingLabel(previousFood: Food | null, food: Food): string | null {
+  return previousFood?.kcalPerServing === food.kcalPerServing ? previousFood.servingLabel : null;
+}
+
 /**
  * Saves a new `meal` with its `food`. A stored food with the same id, barcode, `catalogId` or
  * manually entered name takes the figures of `food` instead of being duplicated.
@@ -43,11 +48,6 @@ export function logMeal(
     await saveMeal(transaction, { ...meal, foodId });
     return { mealId: meal.id, foodId, previousFood };
   });
-}
-
-/** A stored label still describes the serving only while the serving's energy is unchanged. */
-function getUnchangedServingLabel(previousFood: Food | null, food: Food): string | null {
-  return previousFood?.kcalPerServing === food.kcalPerServing ? previousFood.servingLabel : null;
 }
 
 /** Removes the meal, and restores or removes the food that `logMeal` wrote. */
