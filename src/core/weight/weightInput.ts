@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { clamp, removeFloatError, roundToDecimals, type NumberRange } from '../numbers';
 import { convertKgToUnits, convertUnitsToKg } from '../units';
 
-export const WEIGHT_DECIMAL_COUNT = 1;
+const WEIGHT_DECIMAL_COUNT = 1;
 export const STEPS_PER_UNIT = 10 ** WEIGHT_DECIMAL_COUNT;
 
 /** The weight limits in `units`, rounded inward so that both ends are accepted as typed. */

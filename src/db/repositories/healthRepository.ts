@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, isNull, max, ne, or, sql } from 'drizzle-orm';
 
 import type { WeightEntry } from '@/core/entities';
 import { isSameMeasurement, type HealthWeight } from '@/core/health/healthRecord';
@@ -10,13 +10,13 @@ import { healthExports, healthTombstones, weights } from '../schema';
 /** Bounds the size of one write to the health store. */
 const EXPORT_BATCH_SIZE = 500;
 
-/** Changes when the imported weigh-ins or the tombstones do, as they can in a restore. */
+/** Reveals that a restore changed the set of imported weigh-ins. It holds no weight. */
 export async function getImportFingerprint(database: Database): Promise<string> {
-  const [{ rowCount, totalKg }] = await database
-    .select({ rowCount: count(), totalKg: sql<number>`total(${weights.weightKg})` })
+  const [{ rowCount, newestDate }] = await database
+    .select({ rowCount: count(), newestDate: max(weights.date) })
     .from(weights)
     .where(isNotNull(weights.externalId));
-  return [rowCount, totalKg, await database.$count(healthTombstones)].join(':');
+  return [rowCount, newestDate, await database.$count(healthTombstones)].join(':');
 }
 
 /**

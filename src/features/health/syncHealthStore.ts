@@ -20,12 +20,11 @@ export interface SyncResult {
   refusedDirections: HealthDirection[];
 }
 
-export function setDirectionEnabled(
+function disableDirection(
   { database, clock }: SyncServices,
   direction: HealthDirection,
-  isEnabled: boolean,
 ): Promise<void> {
-  const changes = { [PROFILE_FLAGS[direction]]: isEnabled };
+  const changes = { [PROFILE_FLAGS[direction]]: false };
   return updateProfile(database, changes, toLocalDate(clock.getNow()));
 }
 
@@ -41,7 +40,7 @@ export async function syncHealthStore(services: SyncServices): Promise<SyncResul
 
   for (const direction of directions) {
     if (!(await healthStore.hasAccess(direction))) {
-      await setDirectionEnabled(services, direction, false);
+      await disableDirection(services, direction);
       result.refusedDirections.push(direction);
     } else if (direction === 'read') {
       result.addedCount = await importWeights(services);

@@ -42,7 +42,10 @@ export function WeightScreen(): ReactElement {
               {(summary) =>
                 summary && (
                   <>
-                    <ChartCard trendKg={summary.trendKg} />
+                    <ChartCard
+                      trendKg={summary.trendKg}
+                      trendDate={summary.latestEntry.localDate}
+                    />
                     <WeightProgress summary={summary} />
                   </>
                 )

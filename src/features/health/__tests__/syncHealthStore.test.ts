@@ -121,8 +121,9 @@ describe('reading', () => {
     expect(await listLoggedKg()).toEqual([]);
   });
 
-  test('the correction of an imported weigh-in is kept', async () => {
+  test('the correction of an imported weigh-in survives a read of the history', async () => {
     await saveWeight(database, { ...(await importRecord()), weightKg: 86 }, TEST_TODAY);
+    jest.spyOn(healthStore, 'readChanges').mockResolvedValueOnce(null);
     await runSync();
     expect(await listLoggedKg()).toEqual([86]);
   });

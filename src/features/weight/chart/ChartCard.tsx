@@ -7,14 +7,14 @@ import { Card } from '@/design/Card';
 import { ChipGroup } from '@/design/Chip';
 import { QueryContent } from '@/features/layout/QueryContent';
 
-import { ChartHeader } from './ChartHeader';
+import { ChartHeader, type CurrentTrend } from './ChartHeader';
 import { useChartCanvasQuery } from './useChartCanvasQuery';
 import { WeightChart } from './WeightChart';
 import { useChartSeriesQuery } from '../useWeights';
 
 export const CHART_CARD_HEIGHT = 380;
 
-export function ChartCard({ trendKg }: { trendKg: number }): ReactElement {
+export function ChartCard(currentTrend: CurrentTrend): ReactElement {
   const { t } = useTranslation();
   const [span, setSpan] = useState<ChartSpan>('3M');
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
@@ -34,7 +34,7 @@ export function ChartCard({ trendKg }: { trendKg: number }): ReactElement {
           {(series) => (
             <Card>
               <ChartHeader
-                trendKg={trendKg}
+                {...currentTrend}
                 startTrendKg={series.startTrendKg}
                 selectedPoint={selectedPoint}
                 onClearSelection={() => setSelectedDate(null)}

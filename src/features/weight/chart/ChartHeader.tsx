@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { countDaysBetween, type LocalDate } from '@/core/localDate';
 import type { ChartPoint } from '@/core/weight/chartSeries';
+import { TREND_DAY_COUNT } from '@/core/weight/weightTrend';
 import { IconButton } from '@/design/Button';
 import { Column, Row } from '@/design/layout';
 import { Tag } from '@/design/Tag';
@@ -16,8 +18,13 @@ import { describePoint } from './describePoint';
 /** A smaller change would show as zero. */
 const MIN_SHOWN_CHANGE_KG = 0.05;
 
-interface ChartHeaderProps {
+export interface CurrentTrend {
   trendKg: number;
+  /** The day of the latest weigh-in. */
+  trendDate: LocalDate;
+}
+
+interface ChartHeaderProps extends CurrentTrend {
   startTrendKg: number | null;
   selectedPoint: ChartPoint | undefined;
   onClearSelection(): void;
@@ -42,15 +49,20 @@ function ChangeTag({ startKg, endKg }: { startKg: number; endKg: number }): Reac
 /** Shows the current trend and its change over the range, or the point that the user touched. */
 export function ChartHeader({
   trendKg,
+  trendDate,
   startTrendKg,
   selectedPoint,
   onClearSelection,
 }: ChartHeaderProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const isOutdated = countDaysBetween(trendDate, formatters.today) >= TREND_DAY_COUNT;
+  const trendLabel = isOutdated
+    ? t('weight.averageOnDate', { date: formatters.formatDate(trendDate) })
+    : t('weight.average');
   const { label, weightKg } = selectedPoint
     ? describePoint(t, formatters, selectedPoint)
-    : { label: t('weight.average'), weightKg: trendKg };
+    : { label: trendLabel, weightKg: trendKg };
   return (
     <Column gap="none">
       <Text variant="caption" color="secondaryText">
