@@ -4,8 +4,6 @@ import { calculateSum, roundToDecimals } from '../numbers';
 import { calculateTrend, filterDailyWeights, TREND_DAY_COUNT } from './weightTrend';
 
 export const PLATEAU_DAY_COUNT = 2 * TREND_DAY_COUNT;
-/** The days, ending today, that `detectPlateau` reads. */
-export const PLATEAU_INPUT_DAY_COUNT = PLATEAU_DAY_COUNT + 1;
 
 const CHANGE_THRESHOLD_KG = 0.2;
 const MIN_WEIGH_IN_COUNT = 6;
