@@ -31,7 +31,9 @@ test('the lock screen takes the taps meant for an open sheet', async ({ page }) 
   await page.evaluate(() => {
     window.andante.authentication.control.setMode('cancelled');
     window.andante.appState.setStatus('background');
+    window.andante.appState.setStatus('active');
   });
+  await expect(page.getByText('Your log is locked')).toBeVisible();
   await page.evaluate(() => window.andante.authentication.control.setMode('authenticated'));
 
   // Playwright refuses to click a button that another element covers.
