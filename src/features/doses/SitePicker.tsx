@@ -52,14 +52,12 @@ export function SitePicker({ rotation, value, onChange }: SitePickerProps): Reac
         {value === suggestedSite && <Tag label={t('doses.rotation.suggested')} tone="dose" />}
       </Row>
       <LeftToRight style={styles.map}>
-        <Row aria-hidden justify="space-between" style={styles.sideLabels}>
-          <Text variant="caption" color="secondaryText">
-            {t('doses.rotation.left')}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {t('doses.rotation.right')}
-          </Text>
-        </Row>
+        <Text aria-hidden variant="caption" color="secondaryText" style={styles.leftLabel}>
+          {t('doses.rotation.left')}
+        </Text>
+        <Text aria-hidden variant="caption" color="secondaryText" style={styles.rightLabel}>
+          {t('doses.rotation.right')}
+        </Text>
         <View role="radiogroup" aria-label={t('doses.rotation.label')}>
           <BodyFigure />
           {INJECTION_SITES.map((site) => (
@@ -94,5 +92,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: { borderRadius: radius.tile, backgroundColor: colors.background },
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   map: { alignItems: 'center' },
-  sideLabels: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
+  leftLabel: { position: 'absolute', left: spacing.lg, bottom: spacing.md },
+  rightLabel: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
 }));
