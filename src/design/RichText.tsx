@@ -1,10 +1,13 @@
 import type { ParseKeys } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Trans } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
 
 import { Text, type TextProps } from './Text';
 import { useTheme } from './theme';
+
+/** TypeScript cannot instantiate `Trans` for the union of all keys. */
+const AnyKeyTrans = Trans as ComponentType<Record<string, unknown>>;
 
 interface RichTextProps extends Omit<TextProps, 'children'> {
   i18nKey: ParseKeys;
@@ -17,7 +20,7 @@ export function RichText({ i18nKey, values, ...textProps }: RichTextProps): Reac
   const { typeface } = useTheme();
   return (
     <Text {...textProps}>
-      <Trans
+      <AnyKeyTrans
         i18nKey={i18nKey}
         values={values}
         count={typeof values?.count === 'number' ? values.count : undefined}
