@@ -1,4 +1,5 @@
 import type { DailyWeight } from '../dailyTotals';
+import { filterByRange, summarizeRange, type RangeSummary, type ReportLog } from './rangeSummary';
 import { listDosePeriods, type DosePeriod } from '../doses/dosePeriods';
 import type { DoseEntry, Medication, SymptomEntry } from '../entities';
 import { summarizeDoseLevels } from '../insights/doseVersusLoss';
@@ -10,9 +11,8 @@ import {
   type DateRange,
   type LocalDate,
 } from '../localDate';
-import { listTrendPoints, type TrendPoint } from '../weight/weightTrend';
-import { filterByRange, summarizeRange, type RangeSummary, type ReportLog } from './rangeSummary';
 import { getWeekRange } from './weeklyReport';
+import { listTrendPoints, type TrendPoint } from '../weight/weightTrend';
 
 const MAX_FULLY_LISTED_SYMPTOM_COUNT = 100;
 const MIN_NOTABLE_SEVERITY = 4;

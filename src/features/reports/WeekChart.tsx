@@ -69,7 +69,13 @@ export function WeekChart({
       {days.map(({ range, averages: { [metric.name]: value } }) => (
         <View key={range.startDate} style={styles.day}>
           <View style={styles.plot}>
-            <Text variant="micro" weight="semibold" color="secondaryText" numberOfLines={1}>
+            <Text
+              variant="micro"
+              weight="semibold"
+              color="secondaryText"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {value === null ? MISSING_VALUE : metric.formatMark(value)}
             </Text>
             {value !== null && renderMark(value, range.startDate === today)}

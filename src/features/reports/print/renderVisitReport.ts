@@ -61,7 +61,7 @@ function renderQuestions({ t, profile }: ReportContext): HtmlValue {
 }
 
 function renderDetailPages(context: ReportContext, report: VisitReport): HtmlValue {
-  const { t, formatters } = context;
+  const { t } = context;
   const { summary, dosePeriods, weeks, doses, symptoms } = report;
   if (summary.isEmpty) return null;
   const sections = [
@@ -71,7 +71,7 @@ function renderDetailPages(context: ReportContext, report: VisitReport): HtmlVal
       t('reports.visit.weekByWeek'),
       renderSummaryTable(context, weeks, {
         metricLabel: 'averageLabel',
-        formatRange: (range) => formatPeriod(context, range),
+        formatDates: (range) => formatPeriod(context, range),
       }),
     ),
     doses.length > 0 &&

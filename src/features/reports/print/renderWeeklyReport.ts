@@ -11,7 +11,7 @@ export function renderWeeklyReport(context: ReportContext, report: WeeklyReport)
   const { t, formatters } = context;
   const dayTable = renderSummaryTable(context, report.days, {
     metricLabel: 'dayLabel',
-    formatRange: ({ startDate }) => formatters.formatDate(startDate, 'weekdayMonthDay'),
+    formatDates: ({ startDate }) => formatters.formatDate(startDate, 'weekdayMonthDay'),
   });
   return renderDocument(context, { title: t('reports.weekly.title'), range: report.week.range }, [
     renderKeyFigures(Object.values(describeWeeklyReport(context, report)), FIGURE_COLUMN_COUNT),

@@ -8,7 +8,7 @@ import { renderCaption, renderSection, renderTable, type TableColumn } from './r
 
 interface SummaryTableOptions {
   metricLabel: 'dayLabel' | 'averageLabel';
-  formatRange(range: DateRange): string;
+  formatDates(range: DateRange): string;
 }
 
 function formatCount({ formatters }: ReportContext, count: number): string {
@@ -19,7 +19,7 @@ function formatCount({ formatters }: ReportContext, count: number): string {
 export function renderSummaryTable(
   context: ReportContext,
   summaries: RangeSummary[],
-  { metricLabel, formatRange }: SummaryTableOptions,
+  { metricLabel, formatDates }: SummaryTableOptions,
 ): Markup {
   const { t } = context;
   const averageColumns = Object.values(getAverageMetrics(context)).map(
@@ -31,7 +31,7 @@ export function renderSummaryTable(
   );
   return renderTable<RangeSummary>(
     [
-      { heading: t('reports.date'), kind: 'date', renderCell: ({ range }) => formatRange(range) },
+      { heading: t('reports.date'), kind: 'date', renderCell: ({ range }) => formatDates(range) },
       ...averageColumns,
       {
         heading: t('shell.screens.doses'),
