@@ -4,6 +4,7 @@ import {
   COLLECTION_NAMES,
   LOG_NAMES,
   type BackupData,
+  type CollectionName,
   type Collections,
   type LogCounts,
 } from '@/core/backup/backupSchema';
@@ -15,9 +16,11 @@ import * as tables from '../schema';
 import { getEntitlement, updateEntitlement } from './entitlementRepository';
 import { getProfile } from './profileRepository';
 
+const COLLECTION_TABLES: Pick<typeof tables, CollectionName> = tables;
+
 export async function getLogCounts(database: Database): Promise<LogCounts> {
   const entries = await Promise.all(
-    LOG_NAMES.map(async (name) => [name, await database.$count(tables[name])]),
+    LOG_NAMES.map(async (name) => [name, await database.$count(COLLECTION_TABLES[name])]),
   );
   return Object.fromEntries(entries) as LogCounts;
 }
@@ -42,7 +45,7 @@ export function getBackupData(database: Database): Promise<BackupData> {
         name,
         await transaction
           .select()
-          .from(tables[name])
+          .from(COLLECTION_TABLES[name])
           .orderBy(sql`rowid`),
       ]);
     }
@@ -57,7 +60,7 @@ export function getBackupData(database: Database): Promise<BackupData> {
 
 /** Empties every table except the entitlement's. */
 async function deleteRows(transaction: Database): Promise<void> {
-  for (const name of [...COLLECTION_NAMES].reverse()) await transaction.delete(tables[name]);
+  for (const name of [...COLLECTION_NAMES].reverse()) await transaction.delete(COLLECTION_TABLES[name]);
   await transaction.delete(tables.profiles);
   // Without these rows, health sync leaves the health store's copies of the old weigh-ins alone.
   await transaction.delete(tables.healthExports);
@@ -69,7 +72,7 @@ export function replaceAllRecords(database: Database, data: BackupData): Promise
     const previousProfile = await getProfile(transaction);
     const previousEntitlement = await getEntitlement(transaction);
     await deleteRows(transaction);
-    for (const name of COLLECTION_NAMES) await insertRows(transaction, tables[name], data[name]);
+    for (const name of COLLECTION_NAMES) await insertRows(transaction, COLLECTION_TABLES[name], data[name]);
     if (data.profile) {
       await transaction.insert(tables.profiles).values({
         ...data.profile,

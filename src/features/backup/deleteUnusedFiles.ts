@@ -1,12 +1,16 @@
+import type { Database } from '@/db/database';
 import { listPhotoFilePaths } from '@/db/repositories/backupRepository';
 import {
   getChildLocation,
   PHOTO_DIRECTORY,
   TEMPORARY_DIRECTORY,
 } from '@/services/files/fileLocations';
-import type { Services } from '@/services/services';
+import type { Files } from '@/services/files/files';
 
-type StorageServices = Pick<Services, 'database' | 'files'>;
+export interface StorageServices {
+  database: Database;
+  files: Files;
+}
 
 /** Deletes the photo files that no record names. */
 export async function deleteUnusedPhotos({ database, files }: StorageServices): Promise<void> {

@@ -11,10 +11,10 @@ import type { FileLocation, Files } from '@/services/files/files';
 import { logError } from '@/services/logError';
 import type { Services } from '@/services/services';
 
-import { deleteUnusedPhotos } from './deleteUnusedFiles';
+import { deleteUnusedPhotos, type StorageServices } from './deleteUnusedFiles';
 import { createProgressTracker, type ProgressListener } from './progressTracker';
 
-export type RestoreServices = Pick<Services, 'database' | 'files' | 'createId'>;
+export type RestoreServices = StorageServices & Pick<Services, 'createId'>;
 
 /** Validates the backup at `location` and changes nothing. Throws `BackupError`. */
 export async function openBackup(files: Files, location: FileLocation): Promise<BackupArchive> {

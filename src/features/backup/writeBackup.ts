@@ -12,8 +12,8 @@ import type { Photo } from '@/core/entities';
 import { getBackupData } from '@/db/repositories/backupRepository';
 import { getPhotoLocation } from '@/services/files/fileLocations';
 import type { FileLocation, Files } from '@/services/files/files';
-import type { Services } from '@/services/services';
 
+import type { StorageServices } from './deleteUnusedFiles';
 import { createProgressTracker, type ProgressListener } from './progressTracker';
 
 export interface WrittenBackup {
@@ -42,7 +42,7 @@ async function measurePhotos(
  * the limits of a restore. A failure leaves no partial file.
  */
 export async function writeBackup(
-  { database, files }: Pick<Services, 'database' | 'files'>,
+  { database, files }: StorageServices,
   destination: FileLocation,
   now: Date,
   onProgress?: ProgressListener,
