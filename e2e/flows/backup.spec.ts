@@ -43,6 +43,7 @@ test('acceptance 10: export, clear the data and restore; a corrupted file change
 
   await pressButton(page, 'Delete all data');
   await pressButton(page, 'Delete everything');
+  await expect(page.getByText('Your data was deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
   const listPhotoFiles = (): Promise<string[]> =>
     page.evaluate(() => window.andante.files.listFileNames({ root: 'document', path: 'photos' }));

@@ -1,8 +1,8 @@
 import type { Medication, MedicationForm } from '../entities';
 import { MAX_NAME_LENGTH } from '../limits';
 import { DAYS_PER_WEEK } from '../localDate';
-import { findProduct, INGREDIENTS, PRODUCTS, type Product } from '../medication/catalog';
 import { splitWords } from './splitWords';
+import { findProduct, INGREDIENTS, PRODUCTS, type Product } from '../medication/catalog';
 
 /** A medication that imported doses can belong to. */
 export type MedicationOption = Pick<Medication, 'brand' | 'form' | 'genericName' | 'intervalDays'>;

@@ -26,8 +26,8 @@ export function useDeleteAllData(): () => Promise<void> {
       // The records go first: if that fails, the photos and the lock that protects them must stay.
       await deleteAllRecords(database);
       queryClient.removeQueries({ type: 'inactive' });
-      await updatePreferences(DEFAULT_PREFERENCES);
       await deleteUnusedFiles(services);
+      await updatePreferences(DEFAULT_PREFERENCES);
       for (const id of await notifications.listScheduledIds()) await notifications.cancel(id);
       showToast({ message: t('backup.deleteAll.done') });
     },

@@ -1,5 +1,5 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { TFunction } from 'i18next';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

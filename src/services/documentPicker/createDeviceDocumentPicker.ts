@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
+import type { DocumentPicker } from './documentPicker';
 import { toFileWithParent } from '../files/createDeviceFiles';
 import { PICKED_LOCATION } from '../files/fileLocations';
-import type { DocumentPicker } from './documentPicker';
 
 export function createDeviceDocumentPicker(): DocumentPicker {
   return {

@@ -1,7 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 
-import { createDeviceFiles } from '../files/createDeviceFiles';
 import type { Sharing } from './sharing';
+import { createDeviceFiles } from '../files/createDeviceFiles';
 
 export function createDeviceSharing(): Sharing {
   const files = createDeviceFiles();

@@ -1,7 +1,7 @@
+import { openNodeDatabase } from '@dev/node/openNodeDatabase';
 import { buildBackup } from '@dev/testing/backupBuilders';
 import { buildWeight, createTestId, TEST_TODAY } from '@dev/testing/builders';
 import { getImportPlan } from '@dev/testing/importText';
-import { openNodeDatabase } from '@dev/node/openNodeDatabase';
 
 import type { Database } from '../../database';
 import { getBackupData, getLogCounts, replaceAllRecords } from '../backupRepository';
