@@ -1,12 +1,19 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { pressButton, pressRadio } from '../support/app';
+import { pressButton, pressRadio, waitUntilSettled } from '../support/app';
 import type { Scene } from '../support/scenes';
 
 const url = '/doses';
 
+/** A click during the sheet's animation makes Playwright scroll the sheet's clipped container. */
+async function openSheet(page: Page, buttonName: string | RegExp): Promise<void> {
+  await pressButton(page, buttonName);
+  await expect(page.getByRole('button', { name: 'Close', exact: true })).toBeInViewport();
+  await waitUntilSettled(page);
+}
+
 function openDoseSheet(page: Page): Promise<void> {
-  return pressButton(page, 'Log a dose');
+  return openSheet(page, 'Log a dose');
 }
 
 export const scenes: Scene[] = [
@@ -50,12 +57,12 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Save dose');
     },
   },
-  { name: 'doses-medication', url, act: (page) => pressButton(page, /^Medication/) },
+  { name: 'doses-medication', url, act: (page) => openSheet(page, /^Medication/) },
   {
     name: 'doses-medication-compounded',
     url,
     async act(page) {
-      await pressButton(page, /^Medication/);
+      await openSheet(page, /^Medication/);
       await pressRadio(page, 'Compounded or other');
     },
   },

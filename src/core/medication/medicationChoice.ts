@@ -32,7 +32,7 @@ export function toMedicationChoice(medication: Medication): MedicationChoice {
 }
 
 /** Outside the catalog, a known ingredient identifies the medication, so its name can be edited. */
-export function isSameMedication(first: MedicationIdentity, second: MedicationIdentity): boolean {
+export function hasSameIdentity(first: MedicationIdentity, second: MedicationIdentity): boolean {
   if (first.form !== second.form) return false;
   if (findProduct(first) || findProduct(second)) return first.brand === second.brand;
   if (first.genericName !== second.genericName) return false;

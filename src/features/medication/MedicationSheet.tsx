@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  isSameMedication,
+  hasSameIdentity,
   toMedicationChoice,
   type MedicationChoice,
 } from '@/core/medication/medicationChoice';
@@ -30,7 +30,7 @@ function MedicationFormSheet({ medication, lastDose }: DoseSchedule): ReactEleme
   const runUndoableWrite = useUndoableWrite();
   const form = useMedicationForm(toMedicationChoice(medication));
   const identity = useWatch({ control: form.control, compute: toMedicationIdentity });
-  const isSwitch = !isSameMedication(identity, medication);
+  const isSwitch = !hasSameIdentity(identity, medication);
 
   function saveChoice(choice: MedicationChoice): Promise<boolean> {
     return runUndoableWrite({

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/core/localDate';
 import {
   createMedication,
-  isSameMedication,
+  hasSameIdentity,
   type MedicationChoice,
 } from '@/core/medication/medicationChoice';
 import type { Database } from '@/db/database';
@@ -21,7 +21,7 @@ export function applyMedicationChoice(
   return database.transaction(async (transaction) => {
     const [latestDose] = await listRecentDoses(transaction, 1);
     const candidates = (await listMedications(transaction)).filter((medication) =>
-      isSameMedication(medication, choice),
+      hasSameIdentity(medication, choice),
     );
     const existing =
       candidates.find(({ isCurrent }) => isCurrent) ??
