@@ -54,12 +54,14 @@ test('an empty first import from Apple Health explains where to check access', a
 });
 
 test('a failed sync shows a message until a retry succeeds', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const { healthStore } = await renderApp({
     url,
     profile: { healthSyncIn: true },
     modes: { healthStore: 'failing' },
   });
   expect(screen.getByText(/didn’t respond/)).toBeOnTheScreen();
+  warn.mockRestore();
   healthStore.control.setMode('granted');
   await pressButton('Sync now');
   expect(screen.queryByText(/didn’t respond/)).not.toBeOnTheScreen();
