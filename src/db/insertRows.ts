@@ -37,6 +37,7 @@ export async function insertRows<Table extends SQLiteTable>(
   transaction: Database,
   table: Table,
   rows: readonly Table['$inferSelect'][],
+  onBatchInserted?: (rowCount: number) => void,
 ): Promise<void> {
   const fields = Object.keys(getTableColumns(table));
   const insertsByRowCount: Record<number, InsertBatch> = {};
@@ -48,5 +49,6 @@ export async function insertRows<Table extends SQLiteTable>(
     }
     insertsByRowCount[batch.length] ??= prepareInsert(transaction, table, fields, batch.length);
     await insertsByRowCount[batch.length](values);
+    onBatchInserted?.(batch.length);
   }
 }

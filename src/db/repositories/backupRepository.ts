@@ -60,19 +60,26 @@ export function getBackupData(database: Database): Promise<BackupData> {
 
 /** Empties every table except the entitlement's. */
 async function deleteRows(transaction: Database): Promise<void> {
-  for (const name of [...COLLECTION_NAMES].reverse()) await transaction.delete(COLLECTION_TABLES[name]);
+  for (const name of [...COLLECTION_NAMES].reverse())
+    await transaction.delete(COLLECTION_TABLES[name]);
   await transaction.delete(tables.profiles);
   // Without these rows, health sync leaves the health store's copies of the old weigh-ins alone.
   await transaction.delete(tables.healthExports);
 }
 
 /** Keeps this phone's Pro status, lock and health settings, and never lowers the scan count. */
-export function replaceAllRecords(database: Database, data: BackupData): Promise<void> {
+export function replaceAllRecords(
+  database: Database,
+  data: BackupData,
+  onBatchInserted?: (rowCount: number) => void,
+): Promise<void> {
   return database.transaction(async (transaction) => {
     const previousProfile = await getProfile(transaction);
     const previousEntitlement = await getEntitlement(transaction);
     await deleteRows(transaction);
-    for (const name of COLLECTION_NAMES) await insertRows(transaction, COLLECTION_TABLES[name], data[name]);
+    for (const name of COLLECTION_NAMES) {
+      await insertRows(transaction, COLLECTION_TABLES[name], data[name], onBatchInserted);
+    }
     if (data.profile) {
       await transaction.insert(tables.profiles).values({
         ...data.profile,

@@ -1,3 +1,4 @@
+import { countRecords } from '@/core/backup/backupSchema';
 import { readBackupArchive, type BackupArchive } from '@/core/backup/readBackupArchive';
 import { matchesZipEntry, readZipEntry, type ZipEntry } from '@/core/backup/zipReader';
 import type { Photo } from '@/core/entities';
@@ -15,6 +16,9 @@ import { deleteUnusedPhotos, type StorageServices } from './deleteUnusedFiles';
 import { createProgressTracker, type ProgressListener } from './progressTracker';
 
 export type RestoreServices = StorageServices & Pick<Services, 'createId'>;
+
+/** For progress: one photo counts as this many records. */
+const RECORDS_PER_PHOTO = 500;
 
 /** Validates the backup at `location` and changes nothing. Throws `BackupError`. */
 export async function openBackup(files: Files, location: FileLocation): Promise<BackupArchive> {
@@ -51,17 +55,15 @@ export async function restoreBackup(
   archive: BackupArchive,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const transactionStepCount = 1;
-  const stepCount = archive.photoEntries.length + transactionStepCount;
-  const addProgress = createProgressTracker(stepCount, onProgress);
+  const totalWork = archive.photoEntries.length * RECORDS_PER_PHOTO + countRecords(archive.backup);
+  const addProgress = createProgressTracker(totalWork, onProgress);
   try {
     const photos: Photo[] = [];
     for (const { photo, entry } of archive.photoEntries) {
       photos.push({ ...photo, filePath: await stagePhoto(services, archive, entry) });
-      await addProgress(1);
+      await addProgress(RECORDS_PER_PHOTO);
     }
-    await replaceAllRecords(services.database, { ...archive.backup, photos });
-    await addProgress(transactionStepCount);
+    await replaceAllRecords(services.database, { ...archive.backup, photos }, addProgress);
   } finally {
     // A failed cleanup must not change the restore's result. The next launch repeats it.
     await deleteUnusedPhotos(services).catch(logError);

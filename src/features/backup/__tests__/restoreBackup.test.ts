@@ -185,6 +185,15 @@ describe('export', () => {
 });
 
 describe('restore', () => {
+  it('reports progress while it inserts records', async () => {
+    const phone = await createPhone();
+    const water = Array.from({ length: 999 }, () => buildWater());
+    await phone.files.writeBytes(PICKED_LOCATION, buildArchive(buildBackup({ water })));
+    const onProgress = jest.fn();
+    await restoreBackup(phone, await openBackup(phone.files, PICKED_LOCATION), onProgress);
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
+
   it('gives a new name to a photo whose name holds other bytes', async () => {
     const phone = await createPhone(OLD_BACKUP);
     await restoreBytes(phone, NEW_ARCHIVE);
