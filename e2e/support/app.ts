@@ -5,6 +5,7 @@ import { TEST_NOW } from '../../dev/testing/builders';
 
 /** Longer than the app's double-tap interval and its sheet and drawer animations. */
 const SETTLE_MS = 450;
+const SWIPE_STEP_COUNT = 12;
 /** The status bar and home bar of a phone. */
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 
@@ -51,12 +52,17 @@ export async function pickDateTime(page: Page, label: string, text: string): Pro
   await page.getByTestId('date-time-picker').last().fill(text);
 }
 
+/** Swipes by touch: a mouse drag ends in a click, which would also press the row. */
 export async function swipeToDelete(page: Page, row: Locator): Promise<void> {
-  await row.scrollIntoViewIfNeeded();
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const { x, y, width, height } = (await row.boundingBox())!;
-  await page.mouse.move(x + width * 0.7, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width * 0.2, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width * (0.7 - (0.5 * step) / SWIPE_STEP_COUNT), y: y + height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(page.getByRole('alertdialog')).toBeVisible();
 }

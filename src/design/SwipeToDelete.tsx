@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -19,8 +19,6 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // The release that ends a swipe must not also press the row.
-  const [isSwiping, setIsSwiping] = useState(false);
   function handleOpen(): void {
     swipeableRef.current?.close();
     onDelete();
@@ -30,8 +28,6 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       ref={swipeableRef}
       overshootRight={false}
       onSwipeableOpen={handleOpen}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         <View style={styles.action}>
@@ -39,14 +35,13 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
         </View>
       )}
     >
-      <View style={isSwiping && styles.swiping}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface },
-  swiping: { pointerEvents: 'none' },
   action: {
     width: 72,
     margin: spacing.xs,

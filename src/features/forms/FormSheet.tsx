@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/design/Button';
@@ -18,6 +18,8 @@ interface FormSheetProps<Input extends FieldValues, Output> {
   onDelete?: () => Promise<boolean>;
   /** A caption above the Save button. */
   footnote?: string;
+  /** The field that takes the focus once the sheet is open. */
+  initialFocusName?: Path<Input>;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   onSave,
   onDelete,
   footnote,
+  initialFocusName,
   children,
 }: FormSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +61,12 @@ export function FormSheet<Input extends FieldValues, Output>({
     </>
   );
   return (
-    <Sheet title={title} hasUnsavedInput={isDirty} footer={footer}>
+    <Sheet
+      title={title}
+      hasUnsavedInput={isDirty}
+      footer={footer}
+      onOpened={initialFocusName && (() => form.setFocus(initialFocusName))}
+    >
       {children}
       {onDelete && (
         <Button

@@ -12,6 +12,10 @@ interface OpenSheet {
   isClosing: boolean;
 }
 
+function createOpenSheet(element: ReactElement, previous: OpenSheet | null): OpenSheet {
+  return { key: (previous?.key ?? 0) + 1, element, isClosing: false };
+}
+
 /**
  * Stacks the sheet, the dialog and the toast above `children`. They are ordinary views, not native
  * modals, so the app lock covers them.
@@ -21,8 +25,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
 
   const [sheetControls] = useState<SheetControls>({
-    openSheet: (element) =>
-      setSheet((previous) => ({ key: (previous?.key ?? 0) + 1, element, isClosing: false })),
+    openSheet: (element) => setSheet((current) => createOpenSheet(element, current)),
+    openSheetIfNoneIsOpen: (element) =>
+      setSheet((current) =>
+        current?.isClosing === false ? current : createOpenSheet(element, current),
+      ),
     closeSheet() {
       Keyboard.dismiss();
       setSheet((current) => current && { ...current, isClosing: true });

@@ -24,6 +24,8 @@ interface SheetProps {
   hasUnsavedInput?: boolean;
   /** For content whose height changes while the user types, such as search results. */
   isFullHeight?: boolean;
+  /** Called when the sheet has come to rest. A focus during the animation would displace it. */
+  onOpened?: () => void;
   children: ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function Sheet({
   footer,
   hasUnsavedInput,
   isFullHeight,
+  onOpened,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +46,7 @@ export function Sheet({
   const { closeSheet } = useSheet();
   const requestConfirmation = useConfirmation();
   const sheetRef = useRef<BottomSheet>(null);
+  const hasOpened = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const isClosing = lifecycle?.isClosing;
   const topInset = insets.top + spacing.md;
@@ -50,6 +54,12 @@ export function Sheet({
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);
+
+  function handleIndexChange(index: number): void {
+    if (index < 0 || hasOpened.current) return;
+    hasOpened.current = true;
+    onOpened?.();
+  }
 
   async function requestClose(): Promise<void> {
     const canClose =
@@ -90,6 +100,7 @@ export function Sheet({
           backdropComponent={SheetBackdrop}
           handleComponent={SheetHeader}
           footerComponent={footer ? SheetFooter : undefined}
+          onChange={handleIndexChange}
           onClose={lifecycle?.onClosed}
           style={styles.sheet}
         >

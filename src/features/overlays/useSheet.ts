@@ -3,6 +3,8 @@ import { createContext, use, type ReactElement } from 'react';
 export interface SheetControls {
   /** Shows `element`, which renders a `Sheet`, above all screens and in place of an open sheet. */
   openSheet(element: ReactElement): void;
+  /** For an outside event, which must not discard what the user typed in an open sheet. */
+  openSheetIfNoneIsOpen(element: ReactElement): void;
   closeSheet(): void;
 }
 

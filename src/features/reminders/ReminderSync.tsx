@@ -24,7 +24,7 @@ export function ReminderSync(): null {
   const services = useServices();
   const preferences = usePreferences();
   const { permission } = useNotificationPermission();
-  const { openSheet } = useSheet();
+  const { openSheetIfNoneIsOpen } = useSheet();
   const { data: log } = useDatabaseQuery({
     key: ['reminderLog'],
     tables: ['doses', 'medications', 'weights'],
@@ -49,9 +49,9 @@ export function ReminderSync(): null {
   useEffect(() => {
     if (!hasMedication) return;
     return services.notifications.subscribeToTaps((kind) =>
-      openSheet(kind === 'weighIn' ? <WeightSheet /> : <DoseSheet />),
+      openSheetIfNoneIsOpen(kind === 'weighIn' ? <WeightSheet /> : <DoseSheet />),
     );
-  }, [services, hasMedication, openSheet]);
+  }, [services, hasMedication, openSheetIfNoneIsOpen]);
 
   return null;
 }

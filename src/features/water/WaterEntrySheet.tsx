@@ -52,6 +52,7 @@ export function WaterEntrySheet({
     <FormSheet
       title={t(entry ? 'water.editTitle' : 'water.addTitle')}
       form={form}
+      initialFocusName={entry ? undefined : 'ml'}
       saveLabel={t('common.save')}
       onSave={({ ml, timestamp }) =>
         saveEntry(

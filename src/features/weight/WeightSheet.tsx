@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -17,9 +17,6 @@ import { useServices } from '@/services/useServices';
 import { useWeightInput } from './useWeightInput';
 import { useWeightMutations } from './useWeights';
 import { WeightField } from './WeightField';
-
-/** Longer than the sheet's opening animation, which a focus would displace. */
-const FOCUS_DELAY_MS = 320;
 
 interface WeightFormProps {
   entry?: WeightEntry;
@@ -52,15 +49,8 @@ function WeightForm({ entry, initialKg }: WeightFormProps): ReactElement {
       ? { instant: entry.date, localDate: entry.localDate }
       : toTimestamp(clock.getNow()),
   });
-  const { control, setFocus } = form;
+  const { control } = form;
   const typedKg = weightSchema.safeParse(useWatch({ control, name: 'weightKg' })).data;
-
-  // iOS applies `selectTextOnFocus` to a call of `focus`, but not to `autoFocus`.
-  useEffect(() => {
-    if (entry) return;
-    const timer = setTimeout(() => setFocus('weightKg'), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [entry, setFocus]);
 
   function getHint(): string | undefined {
     if (entry || initialKg === undefined) return undefined;
@@ -74,6 +64,7 @@ function WeightForm({ entry, initialKg }: WeightFormProps): ReactElement {
     <FormSheet
       title={t(entry ? 'weight.editTitle' : 'weight.add')}
       form={form}
+      initialFocusName={entry ? undefined : 'weightKg'}
       saveLabel={t('weight.save')}
       onSave={({ weightKg, timestamp: { instant, localDate } }) => {
         const identity = entry ?? { id: createId(), source: 'manual', externalId: null };
