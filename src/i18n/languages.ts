@@ -11,6 +11,10 @@ export interface Language {
 /** The value of the language setting that follows the phone. */
 export const SYSTEM_LANGUAGE = 'system';
 
+// prettier-ignore
 export const LANGUAGES: readonly Language[] = [
-  { code: 'en', name: 'English', loadCatalog: () => require('./locales/en').default },
+  { code: 'en', name: 'English', loadCatalog: () => require('./locales/en.json') },
+  { code: 'de', name: 'Deutsch', loadCatalog: () => require('./locales/de.json') },
+  { code: 'fi', name: 'Suomi', loadCatalog: () => require('./locales/fi.json') },
+  { code: 'ar', name: 'العربية', usesSystemFont: true, loadCatalog: () => require('./locales/ar.json') },
 ];
