@@ -4,7 +4,6 @@ import { TextInput } from 'react-native';
 import { toLocalDate } from '@/core/localDate';
 import { openExpoDatabase } from '@/db/openExpoDatabase';
 import { updateProfile } from '@/db/repositories/profileRepository';
-import { createDeviceLocale } from '@/services/locale/createDeviceLocale';
 import { writePreferences } from '@/services/storage/preferenceStorage';
 import { createDeviceViewCapture } from '@/services/viewCapture/createDeviceViewCapture';
 
@@ -13,20 +12,24 @@ import { createFakeCamera } from '../fakes/createFakeCamera';
 import { createFakeDocumentPicker } from '../fakes/createFakeDocumentPicker';
 import { createFakeFiles } from '../fakes/createFakeFiles';
 import { createFakeImagePicker } from '../fakes/createFakeImagePicker';
+import { createFakeLocale } from '../fakes/createFakeLocale';
 import { createFakePrinting } from '../fakes/createFakePrinting';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createFakeSharing } from '../fakes/createFakeSharing';
 import { loadSampleLog } from '../samples/loadSampleLog';
 import { chooseFile, createObjectUrl, downloadFile } from './browserFiles';
 import { drawSamplePhoto } from './drawSamplePhoto';
+import { emulateFontScale } from './emulateFontScale';
 import { FakeCameraPreview } from './FakeCameraPreview';
 import { loadCanvasKit } from './loadCanvasKit';
 import { openFileStore } from './openFileStore';
 import { openPrintJob } from './openPrintJob';
 import type { PreviewSetup } from './previewSetup';
+import { readBrowserLocale } from './readBrowserLocale';
 
 async function applySetup(services: DevServices, setup: PreviewSetup): Promise<void> {
   const { database, clock, keyValueStorage } = services;
+  if (setup.fontScale) emulateFontScale(setup.fontScale);
   if (setup.now) clock.setNow(new Date(setup.now));
   applyModes(services, setup.modes ?? {});
   await saveDevSettings(services);
@@ -50,7 +53,7 @@ export async function createBrowserServices(): Promise<DevServices> {
     ...createFakeServices(await openExpoDatabase('andante.db'), files),
     keyValueStorage: AsyncStorage,
     secureStorage: AsyncStorage,
-    locale: createDeviceLocale(),
+    locale: createFakeLocale(readBrowserLocale()),
     camera: createFakeCamera(FakeCameraPreview),
     documentPicker: createFakeDocumentPicker(files, chooseFile),
     imagePicker: createFakeImagePicker(drawSamplePhoto),

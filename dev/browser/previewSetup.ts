@@ -12,6 +12,8 @@ export interface PreviewSetup {
   modes?: Record<string, string>;
   profile?: ProfileChanges;
   preferences?: Partial<Preferences>;
+  /** The phone's text size setting, such as 2 for 200%. */
+  fontScale?: number;
   /** The number of times that opening the database fails. */
   startupFailureCount?: number;
 }

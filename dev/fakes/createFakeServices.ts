@@ -1,5 +1,4 @@
 import type { ObservableDatabase } from '@/db/database';
-import type { PhoneLocale } from '@/services/locale/locale';
 import type { Services } from '@/services/services';
 
 import { createFakeAppState } from './createFakeAppState';
@@ -13,7 +12,9 @@ import { createFakeFiles, type FakeFiles } from './createFakeFiles';
 import { createFakeFoodLookup } from './createFakeFoodLookup';
 import { createFakeHealthStore } from './createFakeHealthStore';
 import { createFakeImagePicker } from './createFakeImagePicker';
+import { createFakeLayoutDirection } from './createFakeLayoutDirection';
 import { createFakeLinks } from './createFakeLinks';
+import { createFakeLocale } from './createFakeLocale';
 import { createFakeNotifications } from './createFakeNotifications';
 import { createFakePrinting } from './createFakePrinting';
 import { createFakeScreenPrivacy } from './createFakeScreenPrivacy';
@@ -22,13 +23,6 @@ import { createFakeViewCapture } from './createFakeViewCapture';
 import { createFakeWidget } from './createFakeWidget';
 import { createMemoryStorage } from './createMemoryStorage';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
-
-const US_LOCALE: PhoneLocale = {
-  languageTags: ['en-US'],
-  regionCode: 'US',
-  uses24HourClock: false,
-  firstWeekdayIndex: 0,
-};
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -54,8 +48,9 @@ export function createFakeServices(
     haptics: { signalSave: (): void => undefined, signalSelection: (): void => undefined },
     healthStore: createFakeHealthStore(),
     imagePicker: createFakeImagePicker(),
+    layoutDirection: createFakeLayoutDirection(),
     links: createFakeLinks(),
-    locale: { getPhoneLocale: (): PhoneLocale => US_LOCALE },
+    locale: createFakeLocale(),
     notifications: createFakeNotifications(),
     printing: createFakePrinting(),
     screenPrivacy: createFakeScreenPrivacy(),

@@ -1,7 +1,8 @@
-import { test } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
-import { openApp, pressButton, pressRadio, waitUntilSettled } from '../support/app';
+import { openApp, pressRadio, waitUntilSettled } from '../support/app';
 import { openPrintedReport, renderPdf } from '../support/reports';
+import { applyLanguage, OUTPUT_DIRECTORY } from './variant';
 
 const visitQuestions = 'Is it time to move up a dose?\nWhat can I do about the nausea on day two?';
 const PAPERS = [
@@ -9,24 +10,35 @@ const PAPERS = [
   { paperSize: 'letter', locale: 'en-US', units: 'lb' },
 ] as const;
 
+async function saveReport(page: Page, path: string): Promise<void> {
+  const shareButton = await page.getByRole('button', { name: 'Share PDF' }).elementHandle();
+  await applyLanguage(page);
+  await shareButton!.click();
+  await renderPdf(await openPrintedReport(page), path);
+}
+
 for (const { paperSize, locale, units } of PAPERS) {
   test.describe(paperSize, () => {
     test.use({ locale });
 
     for (const sample of ['new_user', 'twelve_weeks', 'daily_pill', 'two_years'] as const) {
-      test(`PDF of both reports for ${sample}`, async ({ page }) => {
-        const modes = { billing: 'subscribed' };
-        await openApp(page, '/reports', { sample, modes, profile: { units, visitQuestions } });
-        const pathPrefix = `screenshots/pdf-${sample}-${paperSize}`;
-        await pressButton(page, 'Share PDF');
-        await renderPdf(await openPrintedReport(page), `${pathPrefix}-weekly.pdf`);
+      const setup = {
+        sample,
+        modes: { billing: 'subscribed' },
+        profile: { units, visitQuestions },
+      };
+      const pathPrefix = `${OUTPUT_DIRECTORY}/pdf-${sample}-${paperSize}`;
 
-        await page.bringToFront();
-        await pressButton(page, /^Doctor-visit report/);
+      test(`PDF of the weekly report for ${sample}`, async ({ page }) => {
+        await openApp(page, '/reports', setup);
+        await saveReport(page, `${pathPrefix}-weekly.pdf`);
+      });
+
+      test(`PDF of the visit report for ${sample}`, async ({ page }) => {
+        await openApp(page, '/visit-report', setup);
         await pressRadio(page, 'All time');
         await waitUntilSettled(page);
-        await pressButton(page, 'Share PDF');
-        await renderPdf(await openPrintedReport(page), `${pathPrefix}-visit.pdf`);
+        await saveReport(page, `${pathPrefix}-visit.pdf`);
       });
     }
   });

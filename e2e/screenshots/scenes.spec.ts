@@ -2,14 +2,18 @@ import { test } from '@playwright/test';
 
 import { waitUntilSettled } from '../support/app';
 import { listScenes, openScene } from '../support/scenes';
+import { applyLanguage, FONT_SCALE, OUTPUT_DIRECTORY, VIEWPORT_WIDTH } from './variant';
+
+test.use({ viewport: { width: VIEWPORT_WIDTH, height: 844 } });
 
 for (const scene of listScenes()) {
   test(`scene ${scene.name}`, async ({ page }) => {
-    await openScene(page, scene);
+    await openScene(page, { ...scene, setup: { ...scene.setup, fontScale: FONT_SCALE } });
+    await applyLanguage(page);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitUntilSettled(page);
-      await page.screenshot({ path: `screenshots/${scene.name}-${colorScheme}.png` });
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scene.name}-${colorScheme}.png` });
     }
   });
 }

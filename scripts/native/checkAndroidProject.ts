@@ -97,6 +97,14 @@ function checkHealthRationale(manifestPaths: string[]): void {
   }
 }
 
+/** With the `supportsRTL` option, expo-localization overrides the app's direction on each start. */
+function checkLayoutDirection(manifest: Manifest, resourceDirectory: string): void {
+  const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+  assert.equal($['android:supportsRtl'], 'true');
+  const strings = readFileSync(path.join(resourceDirectory, 'values/strings.xml'), 'utf8');
+  assert.doesNotMatch(strings, /ExpoLocalization_\w+RTL/);
+}
+
 function checkWidget(manifest: Manifest, resourceDirectory: string): void {
   const { receiver = [] } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
   assert.deepEqual(
@@ -122,5 +130,6 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   checkBackupIsOff(manifest, resourceDirectory);
   checkGoogleServicesAreOff(manifest);
   checkHealthRationale(manifestPaths);
+  checkLayoutDirection(manifest, resourceDirectory);
   checkWidget(manifest, resourceDirectory);
 }

@@ -57,6 +57,7 @@ export function ListRow({
         <Text
           weight={hasChevron ? 'regular' : 'bold'}
           color={valueColor ?? (hasChevron ? 'secondaryText' : 'text')}
+          isEndAligned
           style={styles.value}
         >
           {value}
@@ -119,5 +120,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   pressed: { opacity: 0.55 },
-  value: { maxWidth: '45%', flexShrink: 0, textAlign: 'right' },
+  value: { maxWidth: '45%', flexShrink: 0 },
 });

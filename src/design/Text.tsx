@@ -14,6 +14,8 @@ export interface TextProps extends NativeTextProps {
   /** The tone whose tint is behind the text. Replaces `color`. */
   onTint?: Tone;
   isCentered?: boolean;
+  /** Aligns the text with the end of the line, as for a column of figures. */
+  isEndAligned?: boolean;
 }
 
 /** Large type grows less than body text, as in the systems' own type scales. */
@@ -29,10 +31,13 @@ export function Text({
   color = 'text',
   onTint,
   isCentered,
+  isEndAligned,
   style,
   ...props
 }: TextProps): ReactElement {
   const { colors, typeface } = useTheme();
+  // React Native swaps these in a right-to-left layout; its default follows the phone's language.
+  const edge = isEndAligned ? 'right' : 'left';
   const token = textVariants[variant];
   return (
     <NativeText
@@ -43,8 +48,7 @@ export function Text({
           fontSize: token.fontSize,
           lineHeight: Math.round(token.lineHeight * typeface.lineHeightScale),
           color: onTint ? colors.onTints[onTint] : colors[color],
-          // React Native swaps `left` in a right-to-left layout; the default follows the phone instead.
-          textAlign: isCentered ? 'center' : 'left',
+          textAlign: isCentered ? 'center' : edge,
           flexShrink: 1,
         },
         style,

@@ -6,13 +6,16 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme';
 import { radius, spacing } from './tokens';
+import { useIsRtl } from './useIsRtl';
+
+const INPUT_HEIGHT = 48;
 
 export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 
@@ -57,6 +60,8 @@ export function TextField({
   const Input = use(InputComponentContext);
   const styles = useStyles();
   const { colors, mode } = useTheme();
+  // Unlike text, an input is not realigned in a right-to-left layout.
+  const alignment = useIsRtl() ? styles.rightAligned : styles.leftAligned;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs" fills={fills}>
@@ -66,7 +71,11 @@ export function TextField({
         </Text>
       )}
       <Row gap="sm" style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
-        {icon && <Icon icon={icon} color="secondaryText" />}
+        {icon && (
+          <View style={styles.icon}>
+            <Icon icon={icon} color="secondaryText" />
+          </View>
+        )}
         <Input
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
@@ -80,7 +89,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[styles.input, alignment, inputProps.multiline && styles.multiline, style]}
           {...inputProps}
         />
         {!!unit && (
@@ -109,11 +118,14 @@ const useStyles = createThemedStyles(({ colors, typeface }) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.symptom },
+  icon: { height: INPUT_HEIGHT, alignSelf: 'flex-start', justifyContent: 'center' },
+  leftAligned: { textAlign: 'left' },
+  rightAligned: { textAlign: 'right' },
   input: {
     ...typeface.weights.semibold,
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
+    minHeight: INPUT_HEIGHT,
     paddingVertical: spacing.md,
     fontSize: 17,
     color: colors.text,
@@ -122,6 +134,7 @@ const useStyles = createThemedStyles(({ colors, typeface }) => ({
   },
   multiline: {
     ...typeface.weights.regular,
+    paddingVertical: 14,
     fontSize: 15,
     maxHeight: 160,
     textAlignVertical: 'top',

@@ -15,6 +15,7 @@ import { createDeviceFoodLookup } from './foodLookup/createDeviceFoodLookup';
 import { createDeviceHaptics } from './haptics/createDeviceHaptics';
 import { createDeviceHealthStore } from './healthStore/createDeviceHealthStore';
 import { createDeviceImagePicker } from './imagePicker/createDeviceImagePicker';
+import { createDeviceLayoutDirection } from './layoutDirection/createDeviceLayoutDirection';
 import { createDeviceLinks } from './links/createDeviceLinks';
 import { createDeviceLocale } from './locale/createDeviceLocale';
 import { createDeviceNotifications } from './notifications/createDeviceNotifications';
@@ -44,6 +45,7 @@ export async function createDeviceServices(): Promise<Services> {
     haptics: createDeviceHaptics(),
     healthStore: createDeviceHealthStore(),
     imagePicker: createDeviceImagePicker(),
+    layoutDirection: createDeviceLayoutDirection(AsyncStorage),
     links: createDeviceLinks(),
     locale: createDeviceLocale(),
     notifications: createDeviceNotifications(),

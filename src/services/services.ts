@@ -15,6 +15,7 @@ import type { FoodLookup } from './foodLookup/foodLookup';
 import type { Haptics } from './haptics/haptics';
 import type { HealthStore } from './healthStore/healthStore';
 import type { ImagePicker } from './imagePicker/imagePicker';
+import type { LayoutDirection } from './layoutDirection/layoutDirection';
 import type { Links } from './links/links';
 import type { Locale } from './locale/locale';
 import type { Notifications } from './notifications/notifications';
@@ -43,6 +44,7 @@ export interface Services {
   haptics: Haptics;
   healthStore: HealthStore;
   imagePicker: ImagePicker;
+  layoutDirection: LayoutDirection;
   links: Links;
   locale: Locale;
   notifications: Notifications;

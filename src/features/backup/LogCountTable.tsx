@@ -23,10 +23,10 @@ export function LogCountTable({ backupCounts, phoneCounts }: LogCountTableProps)
     <Column role="list" gap="sm">
       {phoneCounts && (
         <Row aria-hidden gap="sm" justify="flex-end" align="flex-end">
-          <Text variant="caption" color="secondaryText" style={styles.count}>
+          <Text variant="caption" color="secondaryText" isEndAligned style={styles.count}>
             {t('backup.restore.phoneColumn')}
           </Text>
-          <Text variant="caption" weight="bold" style={styles.count}>
+          <Text variant="caption" weight="bold" isEndAligned style={styles.count}>
             {t('backup.restore.backupColumn')}
           </Text>
         </Row>
@@ -36,17 +36,18 @@ export function LogCountTable({ backupCounts, phoneCounts }: LogCountTableProps)
         const name = t(labelKey);
         const backupCount = formatNumber(backupCounts[logName]);
         const phoneCount = phoneCounts && formatNumber(phoneCounts[logName]);
-        const label = phoneCount && t('backup.restore.comparison', { name, phoneCount, backupCount });
+        const label =
+          phoneCount && t('backup.restore.comparison', { name, phoneCount, backupCount });
         return (
           <Row key={logName} accessible role="listitem" aria-label={label} gap="sm">
             <IconTile icon={icon} tone={tone} size={32} />
             <Text style={styles.name}>{name}</Text>
             {phoneCount && (
-              <Text color="secondaryText" style={styles.count}>
+              <Text color="secondaryText" isEndAligned style={styles.count}>
                 {phoneCount}
               </Text>
             )}
-            <Text weight="bold" style={styles.count}>
+            <Text weight="bold" isEndAligned style={styles.count}>
               {backupCount}
             </Text>
           </Row>
@@ -58,5 +59,5 @@ export function LogCountTable({ backupCounts, phoneCounts }: LogCountTableProps)
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  count: { flexBasis: '22%', textAlign: 'right' },
+  count: { flexBasis: '22%' },
 });

@@ -60,7 +60,8 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
             variant="caption"
             color="secondaryText"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[{ flex }, index > 0 && styles.figure]}
+            isEndAligned={index > 0}
+            style={{ flex }}
           >
             {header}
           </Text>
@@ -102,6 +103,7 @@ function Cell({ text, isBold, bar, flex }: FigureCell & { flex: number }): React
         variant="caption"
         weight={isBold ? 'bold' : 'regular'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        isEndAligned
         style={styles.figure}
       >
         {text ?? DASH}
@@ -118,5 +120,5 @@ function Cell({ text, isBold, bar, flex }: FigureCell & { flex: number }): React
 const useStyles = createThemedStyles(({ colors }) => ({
   headerRow: { paddingBottom: spacing.sm },
   row: { paddingVertical: 10, borderTopWidth: 1, borderColor: colors.border },
-  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  figure: { fontVariant: ['tabular-nums'] },
 }));

@@ -8,6 +8,8 @@ import { useOptionalProfile } from '@/features/profile/useProfile';
 import { ReminderSync } from '@/features/reminders/ReminderSync';
 import { WidgetSync } from '@/features/widget/WidgetSync';
 
+import { LayoutDirectionSync } from './LayoutDirectionSync';
+
 /** Each component reconciles something derived or external with the database, and renders nothing. */
 export function BackgroundTasks(): ReactElement {
   const hasProfile = useOptionalProfile() !== null;
@@ -15,6 +17,7 @@ export function BackgroundTasks(): ReactElement {
     <>
       <EntitlementSync />
       <FileCleanup />
+      <LayoutDirectionSync />
       <ReminderSync />
       <WidgetSync />
       {hasProfile && <DrugLookupSync />}

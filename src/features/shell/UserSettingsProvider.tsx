@@ -1,22 +1,32 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/features/data/clock';
 import { useDatabaseQuery } from '@/features/data/useDatabaseQuery';
+import { useOnResume } from '@/features/data/useOnResume';
 import { usePreferencesQuery } from '@/features/data/usePreferences';
 import { ProfileContext, useOptionalProfile } from '@/features/profile/useProfile';
 import { getProfile } from '@/db/repositories/profileRepository';
 import { createFormatters } from '@/i18n/formatters';
 import { resolveLocale } from '@/i18n/resolveLocale';
 import { FormattersContext } from '@/i18n/useFormatters';
+import type { PhoneLocale } from '@/services/locale/locale';
 import { useServices } from '@/services/useServices';
 
 import { AppearanceProvider } from './AppearanceProvider';
 import { StartupFailureScreen } from './StartupFailureScreen';
 
+/** Android keeps the app running when the user changes the language, region or clock format. */
+function usePhoneLocale(): PhoneLocale {
+  const { locale } = useServices();
+  const [phoneLocale, setPhoneLocale] = useState(() => locale.getPhoneLocale());
+  useOnResume(() => setPhoneLocale(locale.getPhoneLocale()));
+  return phoneLocale;
+}
+
 /** Loads the profile and the preferences, then provides the language, theme and formats they set. */
 export function UserSettingsProvider({ children }: { children: ReactNode }): ReactElement | null {
-  const { locale } = useServices();
+  const phoneLocale = usePhoneLocale();
   const profileQuery = useDatabaseQuery({
     key: ['profile'],
     tables: ['profiles'],
@@ -37,7 +47,7 @@ export function UserSettingsProvider({ children }: { children: ReactNode }): Rea
 
   const { language, localeTag } = resolveLocale(
     profile?.language ?? preferences.onboardingLanguage,
-    locale.getPhoneLocale().languageTags,
+    phoneLocale.languageTags,
   );
   return (
     <ProfileContext value={profile}>
@@ -46,7 +56,9 @@ export function UserSettingsProvider({ children }: { children: ReactNode }): Rea
         localeTag={localeTag}
         themeSetting={preferences.theme}
       >
-        <FormattersProvider localeTag={localeTag}>{children}</FormattersProvider>
+        <FormattersProvider localeTag={localeTag} phoneLocale={phoneLocale}>
+          {children}
+        </FormattersProvider>
       </AppearanceProvider>
     </ProfileContext>
   );
@@ -54,13 +66,14 @@ export function UserSettingsProvider({ children }: { children: ReactNode }): Rea
 
 function FormattersProvider({
   localeTag,
+  phoneLocale: { uses24HourClock, firstWeekdayIndex },
   children,
 }: {
   localeTag: string;
+  phoneLocale: PhoneLocale;
   children: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const { uses24HourClock, firstWeekdayIndex } = useServices().locale.getPhoneLocale();
   const units = useOptionalProfile()?.units ?? 'kg';
   const today = useToday();
   const formatters = useMemo(
