@@ -53,14 +53,20 @@ export async function pickDateTime(page: Page, label: string, text: string): Pro
 }
 
 /** Swipes by touch: a mouse drag ends in a click, which would also press the row. */
-export async function swipeToDelete(page: Page, row: Locator): Promise<void> {
+export async function swipeToDelete(
+  page: Page,
+  row: Locator,
+  direction: 'left' | 'right' = 'left',
+): Promise<void> {
   await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const { x, y, width, height } = (await row.boundingBox())!;
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
+    const offset = (0.5 * step) / SWIPE_STEP_COUNT;
+    const fraction = direction === 'left' ? 0.7 - offset : 0.3 + offset;
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + width * (0.7 - (0.5 * step) / SWIPE_STEP_COUNT), y: y + height / 2 }],
+      touchPoints: [{ x: x + width * fraction, y: y + height / 2 }],
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

@@ -1,13 +1,16 @@
 import type { ParseKeys } from 'i18next';
-import type { ComponentType, ReactElement } from 'react';
+import { createElement, type ComponentType, type ReactElement } from 'react';
 import { Trans } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
 
 import { Text, type TextProps } from './Text';
 import { useTheme } from './theme';
 
-/** TypeScript cannot instantiate `Trans` for the union of all keys. */
-const AnyKeyTrans = Trans as ComponentType<Record<string, unknown>>;
+/**
+ * TypeScript cannot instantiate `Trans` for the union of all keys. The cast stays inline: for a
+ * module-level alias, a release bundle loads a second copy of react-i18next that has no provider.
+ */
+type AnyKeyTrans = ComponentType<Record<string, unknown>>;
 
 interface RichTextProps extends Omit<TextProps, 'children'> {
   i18nKey: ParseKeys;
@@ -20,14 +23,14 @@ export function RichText({ i18nKey, values, ...textProps }: RichTextProps): Reac
   const { typeface } = useTheme();
   return (
     <Text {...textProps}>
-      <AnyKeyTrans
-        i18nKey={i18nKey}
-        values={values}
-        count={typeof values?.count === 'number' ? values.count : undefined}
-        components={{ b: <NativeText style={typeface.weights.bold} /> }}
-        tOptions={{ interpolation: { escapeValue: true } }}
-        shouldUnescape
-      />
+      {createElement(Trans as AnyKeyTrans, {
+        i18nKey,
+        values,
+        count: typeof values?.count === 'number' ? values.count : undefined,
+        components: { b: <NativeText style={typeface.weights.bold} /> },
+        tOptions: { interpolation: { escapeValue: true } },
+        shouldUnescape: true,
+      })}
     </Text>
   );
 }

@@ -1,17 +1,28 @@
 import 'intl-pluralrules';
 
-import { createInstance, type i18n as I18n } from 'i18next';
+import { createInstance, type i18n as I18n, type PostProcessorModule } from 'i18next';
 
 import type { ResolvedLocale } from './resolveLocale';
 
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const RIGHT_TO_LEFT_START = /^[\u0590-\u06ff\u200f]/;
+
+/** A line takes its direction from its first letter, which can be that of a Latin brand name. */
+const markRightToLeft: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'markRightToLeft',
+  process: (text) => (RIGHT_TO_LEFT_START.test(text) ? text : RIGHT_TO_LEFT_MARK + text),
+};
+
 /** Returns an initialized instance that holds only the catalog of `language`. */
 export function createI18n({ language, localeTag }: ResolvedLocale): I18n {
-  const instance = createInstance();
+  const instance = createInstance().use(markRightToLeft);
   void instance.init({
     lng: language.code,
     fallbackLng: false,
     resources: { [language.code]: { translation: language.loadCatalog() } },
     initAsync: false,
+    postProcess: instance.dir(language.code) === 'rtl' && markRightToLeft.name,
     // React Native renders text literally. `RichText` and the reports escape their own values.
     interpolation: { escapeValue: false },
   });

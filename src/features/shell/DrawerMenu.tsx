@@ -39,7 +39,10 @@ function DrawerHeader(): ReactElement {
         </Text>
         {medication && (
           <Text variant="caption" color="onHeader" numberOfLines={2}>
-            {[getMedicationName(medication), formatDose(medication.currentDoseMg)].join(' · ')}
+            {t('doses.pair', {
+              first: getMedicationName(medication),
+              second: formatDose(medication.currentDoseMg),
+            })}
           </Text>
         )}
       </Column>
