@@ -8,7 +8,7 @@ export function countStreakDays(streak: DateRange | null): number {
 
 /**
  * An empty `today` does not end a streak. Neither does westward travel, after which the latest
- * entry can have tomorrow's date.
+ * entry can have tomorrow's date. Later days, which a clock that was set back leaves, do not count.
  */
 export function findCurrentStreak(
   streaks: readonly DateRange[],
@@ -16,10 +16,11 @@ export function findCurrentStreak(
 ): DateRange | null {
   const yesterday = addDays(today, -1);
   const tomorrow = addDays(today, 1);
-  const candidates = streaks.filter(
-    (streak) => streak.endDate >= yesterday && streak.startDate <= tomorrow,
+  const streak = streaks.find(
+    ({ startDate, endDate }) => endDate >= yesterday && startDate <= tomorrow,
   );
-  return candidates[0] ?? null;
+  if (!streak) return null;
+  return streak.endDate > tomorrow ? { ...streak, endDate: tomorrow } : streak;
 }
 
 export function getBestStreakLength(streaks: readonly DateRange[]): number {
