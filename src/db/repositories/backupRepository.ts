@@ -96,11 +96,14 @@ export function replaceAllRecords(
 }
 
 /** Keeps the Pro status and the scan count. */
-export async function deleteAllRecords(database: Database): Promise<void> {
-  await database.transaction(async (transaction) => {
+export function deleteAllRecords(database: Database): Promise<void> {
+  return database.transaction(async (transaction) => {
     await deleteRows(transaction);
     await updateEntitlement(transaction, { firstInsightId: null });
   });
-  // The write-ahead log holds copies of the deleted rows until it is truncated.
+}
+
+/** The write-ahead log holds copies of deleted rows until it is truncated. */
+export async function truncateWriteAheadLog(database: Database): Promise<void> {
   await database.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }

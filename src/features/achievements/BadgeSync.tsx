@@ -21,22 +21,32 @@ export function BadgeSync(): ReactElement | null {
   const [newBadges, setNewBadges] = useState<BadgeStatus[] | null>(null);
 
   useEffect(() => {
-    async function reconcile(): Promise<void> {
-      const badges = await reconcileBadges(database, toLocalDate(clock.getNow()), createId);
+    async function reconcile(signal: AbortSignal): Promise<void> {
+      const badges = await reconcileBadges(database, toLocalDate(clock.getNow()), createId, signal);
       if (badges.length > 0) setNewBadges(badges);
     }
-    const scheduleReconciliation = (): ReturnType<typeof setTimeout> =>
-      setTimeout(() => reconcile().catch(logError), RECONCILE_DELAY_MS);
+    /** Returns the function that cancels the reconciliation, also once it has started. */
+    function scheduleReconciliation(): () => void {
+      const controller = new AbortController();
+      const timer = setTimeout(
+        () => reconcile(controller.signal).catch(logError),
+        RECONCILE_DELAY_MS,
+      );
+      return () => {
+        clearTimeout(timer);
+        controller.abort();
+      };
+    }
 
-    let timer = scheduleReconciliation();
+    let cancelReconciliation = scheduleReconciliation();
     const unsubscribe = database.subscribeToChanges((writtenTables) => {
       if (!SOURCE_TABLE_NAMES.some((tableName) => writtenTables.has(tableName))) return;
-      clearTimeout(timer);
-      timer = scheduleReconciliation();
+      cancelReconciliation();
+      cancelReconciliation = scheduleReconciliation();
     });
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      cancelReconciliation();
     };
   }, [database, clock, createId]);
 

@@ -6,11 +6,15 @@ import { getProfile } from '@/db/repositories/profileRepository';
 
 import { loadAchievements } from './loadAchievements';
 
-/** Stores the badges that the log supports. Returns each new one once, for its celebration. */
+/**
+ * Stores the badges that the log supports. Returns each new one once, for its celebration.
+ * Abort `signal` when the log changes: the badges of the earlier log are then not stored.
+ */
 export async function reconcileBadges(
   database: Database,
   today: LocalDate,
   createId: () => string,
+  signal?: AbortSignal,
 ): Promise<BadgeStatus[]> {
   const profile = await getProfile(database);
   if (!profile) return [];
@@ -20,7 +24,10 @@ export async function reconcileBadges(
     const earnedAt = toDateAtTime(earnedDate, 0).toISOString();
     return [{ id: createId(), code, earnedAt, isCelebrated: false }];
   });
-  await replaceBadges(database, earnedBadges);
-  const newCodes = await markBadgesCelebrated(database);
+  const newCodes = await database.transaction(async (transaction) => {
+    if (signal?.aborted) return [];
+    await replaceBadges(transaction, earnedBadges);
+    return markBadgesCelebrated(transaction);
+  });
   return badges.filter((badge) => newCodes.includes(badge.code));
 }

@@ -11,6 +11,7 @@ import { Notice } from '@/design/Notice';
 import { Text } from '@/design/Text';
 import { Sheet } from '@/features/overlays/Sheet';
 import { useSheet } from '@/features/overlays/useSheet';
+import { useToast } from '@/features/overlays/useToast';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useServices } from '@/services/useServices';
 
@@ -31,20 +32,25 @@ export function RestoreSheet({ archive, phoneCounts }: RestoreSheetProps): React
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const { openSheet } = useSheet();
+  const showToast = useToast();
   const services = useServices();
   const queryClient = useQueryClient();
   const backupCounts = countLogEntries(archive.backup);
   const exportedAt = new Date(archive.backup.exportedAt);
 
   const task = useDataTask({
+    replacesLog: true,
     async run(_, onProgress) {
       await restoreBackup(services, archive, onProgress);
+      // The user can close the sheet and log an entry while the photos are being copied.
+      showToast(null);
       // A cached query would show the replaced log until it had loaded again.
       queryClient.removeQueries({ type: 'inactive' });
       services.haptics.signalSave();
       openSheet(<RestoreSuccessSheet counts={backupCounts} />);
     },
-    onError: (error) => openSheet(<RestoreFailureSheet error={error} defaultReason="write_failed" />),
+    onError: (error) =>
+      openSheet(<RestoreFailureSheet error={error} defaultReason="write_failed" />),
   });
 
   return (

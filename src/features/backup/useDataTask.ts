@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
+import { useToast } from '@/features/overlays/useToast';
 import { logError } from '@/services/logError';
 
 import type { ProgressListener } from './progressTracker';
@@ -8,6 +9,8 @@ import type { ProgressListener } from './progressTracker';
 interface DataTaskOptions<Input> {
   run(input: Input, onProgress: ProgressListener): Promise<unknown>;
   onError(error: Error): void;
+  /** Withdraws the Undo on offer, which would write an entry of the old log into the new one. */
+  replacesLog?: boolean;
 }
 
 export interface DataTask<Input> {
@@ -22,7 +25,12 @@ export interface DataTask<Input> {
  * Runs an export, a restore or a deletion. These tasks share files, so one waits for another, and a
  * task continues after its screen closes.
  */
-export function useDataTask<Input = void>({ run, onError }: DataTaskOptions<Input>): DataTask<Input> {
+export function useDataTask<Input = void>({
+  run,
+  onError,
+  replacesLog,
+}: DataTaskOptions<Input>): DataTask<Input> {
+  const showToast = useToast();
   const [progress, setProgress] = useState(0);
   // `isPending` changes only on the next render, which a double tap precedes.
   const isStarted = useRef(false);
@@ -44,6 +52,7 @@ export function useDataTask<Input = void>({ run, onError }: DataTaskOptions<Inpu
     start(input) {
       if (isStarted.current) return;
       isStarted.current = true;
+      if (replacesLog) showToast(null);
       setProgress(0);
       mutate(input);
     },

@@ -2,8 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_PREFERENCES } from '@/core/preferences';
-import { deleteAllRecords } from '@/db/repositories/backupRepository';
+import { deleteAllRecords, truncateWriteAheadLog } from '@/db/repositories/backupRepository';
 import { useUpdatePreferences } from '@/features/data/usePreferences';
+import { resetSyncState } from '@/features/health/syncState';
 import { useConfirmation } from '@/features/overlays/useConfirmation';
 import { useToast } from '@/features/overlays/useToast';
 import { useServices } from '@/services/useServices';
@@ -21,12 +22,16 @@ export function useDeleteAllData(): () => Promise<void> {
   const showToast = useToast();
 
   const task = useDataTask({
+    replacesLog: true,
     async run() {
-      const { database, notifications } = services;
+      const { database, keyValueStorage, notifications } = services;
       // The records go first: if that fails, the photos and the lock that protects them must stay.
       await deleteAllRecords(database);
       queryClient.removeQueries({ type: 'inactive' });
       await deleteUnusedFiles(services);
+      // After the files, because it can fail on a full disk.
+      await truncateWriteAheadLog(database);
+      await resetSyncState(keyValueStorage);
       await updatePreferences(DEFAULT_PREFERENCES);
       for (const id of await notifications.listScheduledIds()) await notifications.cancel(id);
       showToast({ message: t('backup.deleteAll.done') });

@@ -27,6 +27,11 @@ export function useUndoableWrite(): (change: UndoableWrite) => Promise<boolean> 
   const showToast = useToast();
   const lastCall = useRef<{ message: string; timeMs: number } | null>(null);
 
+  /** A failure offers a retry, because `undo` can hold the only copy of a deleted entry. */
+  function runUndo(undo: WriteOperation): void {
+    void runWrite(undo, { label: t('common.retry'), onPress: () => runUndo(undo) });
+  }
+
   return async ({ write, undo, message }) => {
     const timeMs = performance.now();
     if (
@@ -40,7 +45,7 @@ export function useUndoableWrite(): (change: UndoableWrite) => Promise<boolean> 
       return false;
     }
     haptics.signalSave();
-    showToast({ message, action: { label: t('common.undo'), onPress: () => void runWrite(undo) } });
+    showToast({ message, action: { label: t('common.undo'), onPress: () => runUndo(undo) } });
     return true;
   };
 }

@@ -21,17 +21,31 @@ async function writeWithNextVersion(
   await healthStore.writeWeights(weights, writeVersion);
 }
 
-async function exportChangedWeights(services: SyncServices): Promise<void> {
+/** Writes one batch and records it. Resolves to false when the export must stop. */
+async function exportChangedBatch(services: SyncServices): Promise<boolean> {
   const { database } = services;
-  const weights = await listUnexportedWeights(database);
-  if (weights.length === 0) return;
-  await writeWithNextVersion(services, weights);
-  const isStillEnabled = await database.transaction(async (transaction) => {
-    const isEnabled = (await getProfile(transaction))?.healthSyncOut ?? false;
-    if (isEnabled) await saveExports(transaction, weights);
-    return isEnabled;
+  // During a sync, only a restore or "delete all data" writes to `health_exports`.
+  let isLogReplaced = false;
+  const unsubscribe = database.subscribeToChanges((tableNames) => {
+    isLogReplaced ||= tableNames.has('health_exports');
   });
-  if (isStillEnabled) await exportChangedWeights(services);
+  try {
+    const weights = await listUnexportedWeights(database);
+    if (weights.length === 0) return false;
+    await writeWithNextVersion(services, weights);
+    return await database.transaction(async (transaction) => {
+      // Recorded in the new log, `weights` would count as deleted and be removed from the store.
+      if (isLogReplaced) return false;
+      await saveExports(transaction, weights);
+      return (await getProfile(transaction))?.healthSyncOut ?? false;
+    });
+  } finally {
+    unsubscribe();
+  }
+}
+
+async function exportChangedWeights(services: SyncServices): Promise<void> {
+  if (await exportChangedBatch(services)) await exportChangedWeights(services);
 }
 
 async function exportDeletions(services: SyncServices): Promise<void> {

@@ -39,3 +39,9 @@ export async function updateSyncState(
   const state = { ...(await getSyncState(storage)), ...changes };
   await storage.setItem(STORAGE_KEY, JSON.stringify(state));
 }
+
+/** Keeps only `writeVersion`, because the records that it numbers stay in the health store. */
+export async function resetSyncState(storage: KeyValueStorage): Promise<void> {
+  const { writeVersion } = await getSyncState(storage);
+  await updateSyncState(storage, { ...INITIAL_STATE, writeVersion });
+}

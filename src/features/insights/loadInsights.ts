@@ -72,25 +72,38 @@ async function loadInsightLog(
   };
 }
 
-/** Analyzes and stores in one transaction, so that no insight outlives a concurrent restore. */
-export function refreshInsights(
+async function loadInsightsData(
   database: Database,
   proteinTargetG: number,
   now: Date,
 ): Promise<InsightsData> {
-  return database.transaction(async (transaction) => {
-    const log = await loadInsightLog(transaction, proteinTargetG, toLocalDate(now));
-    const medication = await getCurrentMedication(transaction);
-    const { days, loggedDayCount, findings } = analyzeLog(log);
-    const insights = mergeInsights(await listInsights(transaction), findings, now);
+  const log = await loadInsightLog(database, proteinTargetG, toLocalDate(now));
+  const medication = await getCurrentMedication(database);
+  const { days, loggedDayCount, findings } = analyzeLog(log);
+  return {
+    insights: mergeInsights(await listInsights(database), findings, now),
+    loggedDayCount,
+    doseWeek: medication && summarizeDoseWeek(days, medication.intervalDays),
+  };
+}
+
+/** Analyzes and stores in one transaction, so that no insight outlives a concurrent restore. */
+export async function refreshInsights(
+  database: Database,
+  proteinTargetG: number,
+  now: Date,
+): Promise<InsightsData> {
+  try {
+    return await database.transaction(async (transaction) => {
+      const data = await loadInsightsData(transaction, proteinTargetG, now);
+      await replaceInsights(transaction, data.insights);
+      return data;
+    });
+  } catch (error) {
     // A failed write must not hide the insights. The next refresh stores them again.
-    await replaceInsights(transaction, insights).catch(logError);
-    return {
-      insights,
-      loggedDayCount,
-      doseWeek: medication && summarizeDoseWeek(days, medication.intervalDays),
-    };
-  });
+    logError(error);
+    return loadInsightsData(database, proteinTargetG, now);
+  }
 }
 
 export async function loadDoseLevels(

@@ -20,7 +20,10 @@ export async function savePhotoWithWeight(database: Database, photo: Photo): Pro
   await savePhoto(database, { ...photo, weightKg });
 }
 
-/** Writes the file before the record, so that no record names a missing file. */
+/**
+ * Writes the file before the record, so that no record names a missing file. Both are in one
+ * transaction, so that a concurrent cleanup never finds the file without its record.
+ */
 export async function storePhoto(
   { database, files, clock }: Pick<Services, 'database' | 'files' | 'clock'>,
   id: string,
@@ -29,12 +32,9 @@ export async function storePhoto(
   const now = clock.getNow();
   const { instant, localDate } = toTimestamp(capturedAt && capturedAt < now ? capturedAt : now);
   const location = getChildLocation(PHOTO_DIRECTORY, `${id}.jpg`);
-  await files.writeBytes(location, jpegBytes);
-  await savePhotoWithWeight(database, {
-    id,
-    date: instant,
-    localDate,
-    filePath: location.path,
-    weightKg: null,
+  const photo = { id, date: instant, localDate, filePath: location.path, weightKg: null };
+  await database.transaction(async (transaction) => {
+    await files.writeBytes(location, jpegBytes);
+    await savePhotoWithWeight(transaction, photo);
   });
 }

@@ -7,7 +7,7 @@ import { backupArbitrary } from '@dev/testing/backupArbitrary';
 import { TEST_NOW } from '@dev/testing/builders';
 
 import * as tables from '../../schema';
-import { deleteAllRecords, replaceAllRecords } from '../backupRepository';
+import { deleteAllRecords, replaceAllRecords, truncateWriteAheadLog } from '../backupRepository';
 import { getEntitlement, updateEntitlement } from '../entitlementRepository';
 
 it('accounts for every table, so that a new one is not left out of backups', () => {
@@ -40,6 +40,7 @@ describe('deleteAllRecords', () => {
     const database = await openNodeDatabase();
     await updateEntitlement(database, { isPro: true, freeScansUsed: 3, firstInsightId: 'a' });
     await deleteAllRecords(database);
+    await truncateWriteAheadLog(database);
     expect(await getEntitlement(database)).toMatchObject({
       isPro: true,
       freeScansUsed: 3,

@@ -4,6 +4,7 @@ import { getLogCounts } from '@/db/repositories/backupRepository';
 import { getEntitlement, updateEntitlement } from '@/db/repositories/entitlementRepository';
 import { getProfile } from '@/db/repositories/profileRepository';
 import { photos, water, weights } from '@/db/schema';
+import { getSyncState, updateSyncState } from '@/features/health/syncState';
 import { getPhotoLocation, getTemporaryLocation } from '@/services/files/fileLocations';
 import { readPreferences, writePreferences } from '@/services/storage/preferenceStorage';
 import { buildArchive, buildBackup, buildPhotoRecord } from '@dev/testing/backupBuilders';
@@ -71,7 +72,8 @@ describe('restore', () => {
   test("regression 20: the confirmation shows both counts and the backup's date", async () => {
     const services = await renderApp({
       url: '/data',
-      seed: (database) => database.insert(water).values(Array.from({ length: 300 }, () => buildWater())),
+      seed: (database) =>
+        database.insert(water).values(Array.from({ length: 300 }, () => buildWater())),
     });
     await pickBackup(services, buildArchive(buildBackup()));
     expect(screen.getByLabelText('Water: 300 on this phone, 0 in the backup')).toBeOnTheScreen();
@@ -90,7 +92,11 @@ describe('restore', () => {
     services.setDiskFull(true);
     await pressButton('Replace my data');
     expect(screen.getByText(/^The backup couldn’t be saved/)).toBeOnTheScreen();
-    expect(await getLogCounts(services.database)).toMatchObject({ doses: 0, weights: 1, photos: 1 });
+    expect(await getLogCounts(services.database)).toMatchObject({
+      doses: 0,
+      weights: 1,
+      photos: 1,
+    });
   });
 });
 
@@ -100,6 +106,24 @@ describe('delete all data', () => {
     await pressButton('Delete all data');
     await pressButton('Cancel');
     expect(await getProfile(database)).not.toBeNull();
+  });
+
+  test('forgets the health sync history', async () => {
+    const { keyValueStorage } = await renderDataScreen();
+    await updateSyncState(keyValueStorage, { cursor: '1', lastSyncAt: TEST_NOW });
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+    expect(await getSyncState(keyValueStorage)).toMatchObject({ cursor: null, lastSyncAt: null });
+  });
+
+  test('deletes the photos even if the write-ahead log cannot be truncated', async () => {
+    const { database, files } = await renderDataScreen();
+    jest.spyOn(database, 'run').mockImplementation(() => {
+      throw new Error('SQLITE_FULL');
+    });
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+    expect(await files.getSize(getPhotoLocation(PHOTO.filePath))).toBeNull();
   });
 
   test('leaves only Pro and the scan count', async () => {
@@ -115,7 +139,13 @@ describe('delete all data', () => {
       },
     });
     await pressButton('Export a backup');
-    await notifications.schedule({ id: 'a', kind: 'dose', date: new Date('2027-02-01'), title: '', body: '' });
+    await notifications.schedule({
+      id: 'a',
+      kind: 'dose',
+      date: new Date('2027-02-01'),
+      title: '',
+      body: '',
+    });
     expect(await secureStorage.getItem('lockEnabled')).toBe('true');
     await pressButton('Delete all data');
     await pressButton('Delete everything');
@@ -124,7 +154,10 @@ describe('delete all data', () => {
     expect(await getEntitlement(database)).toMatchObject({ isPro: true, freeScansUsed: 3 });
     expect(await files.getSize(getPhotoLocation(PHOTO.filePath))).toBeNull();
     expect(await files.getSize(exportLocation)).toBeNull();
-    expect(await readPreferences(keyValueStorage)).toMatchObject({ theme: 'system', lastBackupAt: null });
+    expect(await readPreferences(keyValueStorage)).toMatchObject({
+      theme: 'system',
+      lastBackupAt: null,
+    });
     expect(await secureStorage.getItem('lockEnabled')).toBeNull();
     expect(await notifications.listScheduledIds()).toEqual([]);
   });

@@ -200,6 +200,17 @@ describe('after the log is replaced', () => {
     expect(listWrittenKg()).toEqual([90]);
   });
 
+  test('a restore during a write deletes nothing from the store', async () => {
+    const backup = await getBackupData(database);
+    const { writeWeights } = healthStore;
+    jest.spyOn(healthStore, 'writeWeights').mockImplementationOnce(async (weights, version) => {
+      await writeWeights(weights, version);
+      await replaceAllRecords(database, backup);
+    });
+    await exportWeighIn(90);
+    expect(listWrittenKg()).toEqual([90]);
+  });
+
   test('a restore gets back the weigh-ins imported since the backup', async () => {
     await importRecord();
     const backup = await getBackupData(database);

@@ -46,6 +46,17 @@ test('storing unchanged insights writes nothing', async () => {
   expect(onChange).not.toHaveBeenCalled();
 });
 
+test('a commit that fails on a full disk does not hide the insights', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const onStatement = jest.fn();
+  const database = await openNodeDatabase({ onStatement });
+  await loadSampleLog(database, 'twelve_weeks', NOW);
+  onStatement.mockImplementation((statement: string) => {
+    if (statement === 'commit') throw new Error('SQLITE_FULL');
+  });
+  expect((await refreshInsights(database, PROTEIN_TARGET_G, NOW)).insights).toHaveLength(2);
+});
+
 test('the stored free insight outlives its evidence', async () => {
   const database = await openSampleDatabase('twelve_weeks');
   await refreshInsights(database, PROTEIN_TARGET_G, NOW);

@@ -1,6 +1,7 @@
 import type { Photo, WeightEntry } from '@/core/entities';
 import { listPhotos } from '@/db/repositories/photoRepository';
 import { weights } from '@/db/schema';
+import { deleteUnusedPhotos } from '@/features/backup/deleteUnusedFiles';
 import { getPhotoLocation } from '@/services/files/fileLocations';
 import { SAMPLE_JPEG_BYTES } from '@dev/fakes/sampleJpeg';
 import { buildWeight, TEST_NOW } from '@dev/testing/builders';
@@ -11,7 +12,7 @@ import { storePhoto } from '../storePhoto';
 async function storeAndRead(capturedAt: string, entries: WeightEntry[] = []): Promise<Photo> {
   const services = await createTestServices();
   for (const entry of entries) await services.database.insert(weights).values(entry);
-  await storePhoto(services, 'a', {
+  await storePhoto({ ...services, clock: { getNow: () => new Date(TEST_NOW) } }, 'a', {
     jpegBytes: SAMPLE_JPEG_BYTES,
     capturedAt: new Date(capturedAt),
   });
@@ -45,4 +46,17 @@ test('has no weight when the last weigh-in is a week old', async () => {
 
 test('replaces a capture time in the future with the current time', async () => {
   expect((await storeAndRead('2031-01-01T12:00:00Z')).date).toBe(TEST_NOW);
+});
+
+test('a cleanup that starts between the file and its record keeps the file', async () => {
+  const services = await createTestServices();
+  const { writeBytes } = services.files;
+  let cleanup = Promise.resolve();
+  jest.spyOn(services.files, 'writeBytes').mockImplementationOnce(async (location, bytes) => {
+    await writeBytes(location, bytes);
+    cleanup = deleteUnusedPhotos(services);
+  });
+  await storePhoto(services, 'a', { jpegBytes: SAMPLE_JPEG_BYTES, capturedAt: null });
+  await cleanup;
+  expect(await services.files.getSize(getPhotoLocation('photos/a.jpg'))).not.toBeNull();
 });
