@@ -37,6 +37,8 @@ module.exports = {
       displayName: 'node',
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `${directory}/**/*.test.ts`),
       testEnvironment: '<rootDir>/dev/testing/nodeEnvironment.js',
+      // Drizzle reads `Object` for each part of a query, and Jest's sandbox makes a global slow to read.
+      sandboxInjectedGlobals: ['Object'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
