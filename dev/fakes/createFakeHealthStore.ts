@@ -1,6 +1,6 @@
 import type { HealthRecord, HealthWeight } from '@/core/health/healthRecord';
 import { addDays, MS_PER_DAY, toDateAtTime, toLocalDate } from '@/core/localDate';
-import type { HealthProvider, HealthStore } from '@/services/healthStore/healthStore';
+import type { HealthStoreKind, HealthStore } from '@/services/healthStore/healthStore';
 
 import { createModeControl, type ModeControl } from './modeControl';
 
@@ -36,7 +36,7 @@ function listScaleRecords(now: Date): HealthRecord[] {
 }
 
 export function createFakeHealthStore(
-  provider: HealthProvider = 'health_connect',
+  provider: HealthStoreKind = 'health_connect',
 ): FakeHealthStore {
   const control = createModeControl(MODES);
   const recordsById = new Map<string, HealthRecord>();

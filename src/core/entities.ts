@@ -33,6 +33,7 @@ export const SYMPTOM_TYPES = [
   'abdominal_pain',
   'other',
 ] as const;
+export const SEVERITY_LEVELS = [1, 2, 3, 4, 5] as const;
 export const INSIGHT_KINDS = [
   'hydration',
   'food_noise',
@@ -223,4 +224,3 @@ export type Insight = z.infer<typeof insightSchema>;
 export type Badge = z.infer<typeof badgeSchema>;
 export type Victory = z.infer<typeof victorySchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
-export type HealthTombstone = z.infer<typeof healthTombstoneSchema>;

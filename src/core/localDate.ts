@@ -17,6 +17,7 @@ export interface Timestamp {
   localDate: LocalDate;
 }
 
+export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
@@ -34,11 +35,11 @@ export function toTimestamp(date: Date): Timestamp {
 }
 
 /** Returns the number of days since 1970-01-01. Unaffected by time zones and daylight saving. */
-export function toDayNumber(localDate: LocalDate): number {
+function toDayNumber(localDate: LocalDate): number {
   return Date.parse(localDate) / MS_PER_DAY;
 }
 
-export function fromDayNumber(dayNumber: number): LocalDate {
+function fromDayNumber(dayNumber: number): LocalDate {
   return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
@@ -52,7 +53,7 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
-export function getWeekdayIndex(localDate: LocalDate): number {
+function getWeekdayIndex(localDate: LocalDate): number {
   return new Date(localDate).getUTCDay();
 }
 
@@ -69,9 +70,27 @@ export function isInRange(localDate: LocalDate, range: DateRange): boolean {
   return localDate >= range.startDate && localDate <= range.endDate;
 }
 
-export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  const length = Math.max(0, countDaysBetween(startDate, endDate) + 1);
-  return Array.from({ length }, (_, index) => addDays(startDate, index));
+export function filterByRange<Entry extends { localDate: LocalDate }>(
+  entries: readonly Entry[],
+  range: DateRange,
+): Entry[] {
+  return entries.filter((entry) => isInRange(entry.localDate, range));
+}
+
+/** Counts both ends. */
+export function countRangeDays({ startDate, endDate }: DateRange): number {
+  return Math.max(0, countDaysBetween(startDate, endDate) + 1);
+}
+
+/** Returns `range` with `dayCount` more days at its start. */
+export function extendRangeStart(range: DateRange, dayCount: number): DateRange {
+  return { ...range, startDate: addDays(range.startDate, -dayCount) };
+}
+
+export function listDates(range: DateRange): LocalDate[] {
+  return Array.from({ length: countRangeDays(range) }, (_, index) =>
+    addDays(range.startDate, index),
+  );
 }
 
 /** Uses the phone's current time zone. A time that daylight saving skips moves forward. */

@@ -4,7 +4,7 @@ import { roundToDecimals } from '../numbers';
 import { countStreakDays, findCurrentStreak, findStreakMilestoneDate } from './streak';
 
 export const STREAK_BADGE_DAY_COUNTS = [7, 30, 100] as const;
-export const PROTEIN_BADGE_DAY_COUNT = 7;
+const PROTEIN_BADGE_DAY_COUNT = 7;
 export const WEIGHT_BADGE_STEP_KG = 5;
 /** Matches the displayed precision, so that 11 lb (4.99 kg) counts as 5 kg. */
 const LOSS_DECIMAL_COUNT = 1;

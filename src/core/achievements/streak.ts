@@ -1,9 +1,9 @@
-import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../localDate';
+import { addDays, countRangeDays, type DateRange, type LocalDate } from '../localDate';
 
 // A streak is a maximal range of consecutive days. Lists of streaks are ordered oldest first.
 
 export function countStreakDays(streak: DateRange | null): number {
-  return streak ? countDaysBetween(streak.startDate, streak.endDate) + 1 : 0;
+  return streak ? countRangeDays(streak) : 0;
 }
 
 /**

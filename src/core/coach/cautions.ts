@@ -2,10 +2,9 @@ import type { DailyNutrition } from '../dailyTotals';
 import { removeFloatError } from '../numbers';
 import type { CoachFacts } from './coachFacts';
 import { EVENING_START_HOUR } from './situation';
-import { getRangeEndingOn } from '../localDate';
+import { filterByRange, getRangeEndingOn } from '../localDate';
 import { isGoalBelowHealthyBmi } from '../weight/goalProjection';
 import { calculateWeightRate } from '../weight/weightRate';
-import { filterDailyWeights } from '../weight/weightTrend';
 
 const FAST_LOSS_KG_PER_WEEK = 1.5;
 /** Reveals a sudden drop that the five-week rate would dilute. Holds three weekly weigh-ins. */
@@ -13,7 +12,7 @@ const RECENT_DAY_COUNT = 15;
 
 /** Returns the weekly loss, as a positive number, only when it is very fast. */
 export function getFastLossKg({ kgPerWeek, dailyWeights, today }: CoachFacts): number | null {
-  const recentDays = filterDailyWeights(dailyWeights, getRangeEndingOn(today, RECENT_DAY_COUNT));
+  const recentDays = filterByRange(dailyWeights, getRangeEndingOn(today, RECENT_DAY_COUNT));
   const recentKgPerWeek = calculateWeightRate(recentDays, today)?.kgPerWeek;
   const lossKg = removeFloatError(-Math.min(kgPerWeek ?? 0, recentKgPerWeek ?? 0));
   return lossKg > FAST_LOSS_KG_PER_WEEK ? lossKg : null;

@@ -17,12 +17,12 @@ export interface DosePeriod extends DateRange {
   doseCount: number;
 }
 
-function isSameLevel(period: DosePeriod, medication: Medication, doseMg: number): boolean {
-  return (
-    period.doseMg === doseMg &&
-    period.medication.brand === medication.brand &&
-    period.medication.form === medication.form
-  );
+/** A level is one product at one dose. */
+export function getDoseLevelKey({
+  medication,
+  doseMg,
+}: Pick<DosePeriod, 'medication' | 'doseMg'>): string {
+  return `${medication.brand}:${medication.form}:${doseMg}`;
 }
 
 /**
@@ -44,7 +44,7 @@ export function listDosePeriods(
     const endDate = lapseDate < today ? lapseDate : today;
     const lastPeriod = periods.at(-1);
     if (lastPeriod && localDate <= lastPeriod.endDate) {
-      if (isSameLevel(lastPeriod, medication, doseMg)) {
+      if (getDoseLevelKey(lastPeriod) === getDoseLevelKey({ medication, doseMg })) {
         lastPeriod.endDate = endDate;
         lastPeriod.doseCount += 1;
         continue;

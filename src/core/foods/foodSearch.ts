@@ -17,7 +17,7 @@ const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).
 export type SearchIndex<Item> = readonly { item: Item; searchText: string }[];
 
 /** Removes case, accents and punctuation, and separates words with one space. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

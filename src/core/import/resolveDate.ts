@@ -1,4 +1,10 @@
-import { toLocalDate, toTimestamp, type LocalDate, type Timestamp } from '../localDate';
+import {
+  MS_PER_MINUTE,
+  toLocalDate,
+  toTimestamp,
+  type LocalDate,
+  type Timestamp,
+} from '../localDate';
 import {
   DATE_ORDERS,
   type CalendarReading,
@@ -12,7 +18,6 @@ const MIN_YEAR = 1950;
 const BUDDHIST_ERA = { minYear: 2500, offset: 543 };
 /** The hour of an entry whose file gives no time. */
 const DEFAULT_HOUR = 12;
-const MS_PER_MINUTE = 60_000;
 
 function toFullYear(year: number): number {
   if (year < 100) return 2000 + year;

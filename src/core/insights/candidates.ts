@@ -28,11 +28,11 @@ export function calculateLowProteinG(proteinTargetG: number): number {
   return removeFloatError(proteinTargetG * LOW_PROTEIN_TARGET_RATIO);
 }
 
-export function isAtCycleStart({ dayIndex }: CyclePosition): boolean {
+function isAtCycleStart({ dayIndex }: CyclePosition): boolean {
   return dayIndex < CYCLE_EDGE_DAY_COUNT;
 }
 
-export function isAtCycleEnd({ dayIndex, lengthDays }: CyclePosition): boolean {
+function isAtCycleEnd({ dayIndex, lengthDays }: CyclePosition): boolean {
   return dayIndex >= lengthDays - CYCLE_EDGE_DAY_COUNT;
 }
 

@@ -1,5 +1,5 @@
 import type { DailyWeight } from '../dailyTotals';
-import type { DosePeriod } from '../doses/dosePeriods';
+import { getDoseLevelKey, type DosePeriod } from '../doses/dosePeriods';
 import type { Medication } from '../entities';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../localDate';
 import { calculateSum } from '../numbers';
@@ -41,13 +41,6 @@ function listNearbyDates(localDate: LocalDate): LocalDate[] {
 export function listBoundaryDates(periods: readonly DosePeriod[]): LocalDate[] {
   const boundaries = new Set(periods.flatMap((period) => [period.startDate, period.endDate]));
   return [...boundaries].flatMap(listNearbyDates);
-}
-
-export function getDoseLevelKey({
-  medication,
-  doseMg,
-}: Pick<DosePeriod, 'medication' | 'doseMg'>): string {
-  return `${medication.brand}:${medication.form}:${doseMg}`;
 }
 
 /** Divides by the days between the weigh-ins, which can differ from the days held. */

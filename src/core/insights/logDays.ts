@@ -9,7 +9,7 @@ import {
   type LocalDate,
 } from '../localDate';
 
-export const ANALYSIS_DAY_COUNT = 90;
+const ANALYSIS_DAY_COUNT = 90;
 /** A shorter interval has no day that is neither just after a dose nor just before the next. */
 const MIN_CYCLE_LENGTH_DAYS = 5;
 
@@ -59,7 +59,7 @@ export function hasDoseCycle(intervalDays: number): boolean {
   return intervalDays >= MIN_CYCLE_LENGTH_DAYS;
 }
 
-export function getCyclePosition(lastDose: CycleDose, localDate: LocalDate): CyclePosition | null {
+function getCyclePosition(lastDose: CycleDose, localDate: LocalDate): CyclePosition | null {
   const dayIndex = countDaysBetween(lastDose.localDate, localDate);
   const lengthDays = lastDose.intervalDays;
   const isInCycle = hasDoseCycle(lengthDays) && dayIndex >= 0 && dayIndex < lengthDays;

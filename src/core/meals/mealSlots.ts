@@ -1,6 +1,6 @@
 import type { MealSlot } from '../entities';
 
-export const MAIN_MEAL_SLOTS = ['breakfast', 'lunch', 'dinner'] as const;
+const MAIN_MEAL_SLOTS = ['breakfast', 'lunch', 'dinner'] as const;
 export type MainMealSlot = (typeof MAIN_MEAL_SLOTS)[number];
 
 /** Local hours. `endHour` is exclusive. Every other hour belongs to `snack`. */

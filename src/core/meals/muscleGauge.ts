@@ -1,8 +1,8 @@
 import type { DailyNutrition } from '../dailyTotals';
 import {
   DAYS_PER_WEEK,
+  filterByRange,
   getRangeEndingOn,
-  isInRange,
   type DateRange,
   type LocalDate,
 } from '../localDate';
@@ -43,7 +43,7 @@ export function calculateMuscleGauge(
   today: LocalDate,
 ): MuscleGauge {
   const range = getMuscleGaugeRange(today);
-  const recentDays = dailyNutrition.filter((day) => isInRange(day.localDate, range));
+  const recentDays = filterByRange(dailyNutrition, range);
   const earlierDays = recentDays.filter((day) => day.localDate < today);
   const days = earlierDays.length >= MIN_GAUGE_DAY_COUNT ? earlierDays : recentDays;
   const dayCount = days.length;

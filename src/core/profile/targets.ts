@@ -29,7 +29,7 @@ function getYear(localDate: LocalDate): number {
   return Number(localDate.slice(0, 4));
 }
 
-export function calculateAgeYears(birthYear: number, today: LocalDate): number {
+function calculateAgeYears(birthYear: number, today: LocalDate): number {
   return getYear(today) - birthYear;
 }
 

@@ -8,6 +8,7 @@ import {
   toLocalDate,
   type LocalDate,
 } from '../localDate';
+import type { Preferences } from '../preferences';
 
 export const REMINDER_KINDS = ['dose', 'pill', 'weighIn'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
@@ -23,12 +24,10 @@ export interface Reminder {
 }
 
 /** Times are `HH:mm` in the phone's current time zone. */
-export interface ReminderSettings {
-  doseReminderEnabled: boolean;
-  doseReminderTime: string;
-  weighInReminderEnabled: boolean;
-  weighInReminderTime: string;
-}
+export type ReminderPreferences = Pick<
+  Preferences,
+  'doseReminderEnabled' | 'doseReminderTime' | 'weighInReminderEnabled' | 'weighInReminderTime'
+>;
 
 export interface ReminderLog {
   medication: Pick<Medication, 'form' | 'intervalDays'>;
@@ -64,7 +63,11 @@ function planWeighInReminders(log: ReminderLog, dates: LocalDate[], time: string
 }
 
 /** Returns every reminder that should be scheduled at `now`. None is in the past. */
-export function planReminders(log: ReminderLog, settings: ReminderSettings, now: Date): Reminder[] {
+export function planReminders(
+  log: ReminderLog,
+  settings: ReminderPreferences,
+  now: Date,
+): Reminder[] {
   const today = toLocalDate(now);
   const dates = listDates({ startDate: today, endDate: addDays(today, PLANNED_DAY_COUNT) });
   const doseReminders = settings.doseReminderEnabled

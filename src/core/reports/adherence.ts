@@ -1,5 +1,11 @@
 import type { DoseEntry, Medication } from '../entities';
-import { addDays, countDaysBetween, isInRange, type DateRange, type LocalDate } from '../localDate';
+import {
+  addDays,
+  countDaysBetween,
+  filterByRange,
+  type DateRange,
+  type LocalDate,
+} from '../localDate';
 import { calculateSum } from '../numbers';
 
 export interface Adherence {
@@ -43,7 +49,7 @@ function getFirstDueDate(
  * was replaced is expected until its last dose. Today counts only once its dose is logged.
  */
 export function calculateAdherence(log: DoseLog, range: DateRange, today: LocalDate): Adherence {
-  const takenDoses = log.doses.filter((dose) => isInRange(dose.localDate, range));
+  const takenDoses = filterByRange(log.doses, range);
   const previousDoses = log.doses.filter((dose) => dose.localDate < range.startDate).slice(-1);
   const lastCompleteDate = range.endDate < today ? range.endDate : addDays(today, -1);
 

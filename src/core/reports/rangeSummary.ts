@@ -1,11 +1,8 @@
 import type { DailyNutrition, DailyWater, DailyWeight } from '../dailyTotals';
-import { SYMPTOM_TYPES, type SymptomEntry, type SymptomType } from '../entities';
-import { LIMITS } from '../limits';
-import { isInRange, type DateRange, type LocalDate } from '../localDate';
+import { SEVERITY_LEVELS, SYMPTOM_TYPES, type SymptomEntry, type SymptomType } from '../entities';
+import { filterByRange, type DateRange, type LocalDate } from '../localDate';
 import { calculateMean } from '../numbers';
 import { calculateAdherence, type Adherence, type DoseLog } from './adherence';
-
-export const SEVERITIES = Array.from({ length: LIMITS.severity.max }, (_, index) => index + 1);
 
 /** Each list is ordered oldest first, and may extend beyond the range that a report covers. */
 export interface ReportLog extends DoseLog {
@@ -18,7 +15,7 @@ export interface ReportLog extends DoseLog {
 export interface SymptomTally {
   type: SymptomType;
   count: number;
-  /** One count for each of `SEVERITIES`. */
+  /** One count for each of `SEVERITY_LEVELS`. */
   severityCounts: number[];
 }
 
@@ -35,13 +32,6 @@ export interface RangeSummary {
   symptomTallies: SymptomTally[];
 }
 
-export function filterByRange<Entry extends { localDate: LocalDate }>(
-  entries: readonly Entry[],
-  range: DateRange,
-): Entry[] {
-  return entries.filter((entry) => isInRange(entry.localDate, range));
-}
-
 /** Today's total is incomplete, so it is kept only when no earlier day is logged. */
 function excludeToday<Day extends { localDate: LocalDate }>(days: Day[], today: LocalDate): Day[] {
   const earlierDays = days.filter((day) => day.localDate !== today);
@@ -51,7 +41,7 @@ function excludeToday<Day extends { localDate: LocalDate }>(days: Day[], today: 
 function tallySymptoms(symptoms: readonly SymptomEntry[]): SymptomTally[] {
   return SYMPTOM_TYPES.map((type) => {
     const entries = symptoms.filter((entry) => entry.type === type);
-    const severityCounts = SEVERITIES.map(
+    const severityCounts = SEVERITY_LEVELS.map(
       (severity) => entries.filter((entry) => entry.severity === severity).length,
     );
     return { type, count: entries.length, severityCounts };

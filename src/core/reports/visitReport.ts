@@ -1,5 +1,5 @@
 import type { DailyWeight } from '../dailyTotals';
-import { filterByRange, summarizeRange, type RangeSummary, type ReportLog } from './rangeSummary';
+import { summarizeRange, type RangeSummary, type ReportLog } from './rangeSummary';
 import { listDosePeriods, type DosePeriod } from '../doses/dosePeriods';
 import type { DoseEntry, Medication, SymptomEntry } from '../entities';
 import { summarizeDoseLevels } from '../insights/doseVersusLoss';
@@ -7,6 +7,7 @@ import {
   addDays,
   countDaysBetween,
   DAYS_PER_WEEK,
+  filterByRange,
   getWeekStart,
   type DateRange,
   type LocalDate,

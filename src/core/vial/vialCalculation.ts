@@ -1,7 +1,7 @@
 import { removeFloatError } from '../numbers';
 
 /** All syringes are U-100. */
-export const UNITS_PER_ML = 100;
+const UNITS_PER_ML = 100;
 
 export interface Syringe {
   capacityMl: number;

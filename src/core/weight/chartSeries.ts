@@ -1,7 +1,7 @@
 import type { DailyWeight } from '../dailyTotals';
 import type { DosePeriod } from '../doses/dosePeriods';
 import {
-  countDaysBetween,
+  countRangeDays,
   DAYS_PER_WEEK,
   getRangeEndingOn,
   type DateRange,
@@ -39,14 +39,14 @@ export function getChartRange(
   firstDate: LocalDate,
   endDate: LocalDate,
 ): DateRange {
-  const logDayCount = Math.max(DAYS_PER_WEEK, countDaysBetween(firstDate, endDate) + 1);
+  const logDayCount = Math.max(DAYS_PER_WEEK, countRangeDays({ startDate: firstDate, endDate }));
   const dayCount = span === 'all' ? logDayCount : Math.min(logDayCount, SPAN_DAY_COUNTS[span]);
   return getRangeEndingOn(endDate, dayCount);
 }
 
 /** Returns the days that one point stands for: 1 for up to a year, and whole weeks beyond it. */
-export function getBucketDayCount({ startDate, endDate }: DateRange): number {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
+export function getBucketDayCount(range: DateRange): number {
+  const dayCount = countRangeDays(range);
   if (dayCount <= MAX_DAILY_POINT_COUNT) return 1;
   return DAYS_PER_WEEK * Math.ceil(dayCount / DAYS_PER_WEEK / MAX_BUCKET_COUNT);
 }

@@ -1,7 +1,13 @@
 import type { DailyWeight } from '../dailyTotals';
-import { addDays, getRangeEndingOn, type DateRange, type LocalDate } from '../localDate';
+import {
+  addDays,
+  filterByRange,
+  getRangeEndingOn,
+  type DateRange,
+  type LocalDate,
+} from '../localDate';
 import { calculateSum, roundToDecimals } from '../numbers';
-import { calculateTrend, filterDailyWeights, TREND_DAY_COUNT } from './weightTrend';
+import { calculateTrend, TREND_DAY_COUNT } from './weightTrend';
 
 export const PLATEAU_DAY_COUNT = 2 * TREND_DAY_COUNT;
 
@@ -32,7 +38,7 @@ export function detectPlateau(
   if (earlierTrendKg === null || trendKg === null) return null;
 
   const halfCounts = [middleDate, endDate].map((halfEndDate) => {
-    const days = filterDailyWeights(dailyWeights, getRangeEndingOn(halfEndDate, TREND_DAY_COUNT));
+    const days = filterByRange(dailyWeights, getRangeEndingOn(halfEndDate, TREND_DAY_COUNT));
     return calculateSum(days.map((day) => day.weighInCount));
   });
   const weighInCount = calculateSum(halfCounts);

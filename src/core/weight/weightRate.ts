@@ -1,7 +1,12 @@
 import type { DailyWeight } from '../dailyTotals';
-import { countDaysBetween, DAYS_PER_WEEK, getRangeEndingOn, type LocalDate } from '../localDate';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  filterByRange,
+  getRangeEndingOn,
+  type LocalDate,
+} from '../localDate';
 import { calculateSum } from '../numbers';
-import { filterDailyWeights } from './weightTrend';
 
 /** Five weeks, so that the weigh-ins of a person who weighs once a week span four. */
 export const RATE_DAY_COUNT = 5 * DAYS_PER_WEEK;
@@ -21,7 +26,7 @@ export function calculateWeightRate(
   dailyWeights: readonly DailyWeight[],
   today: LocalDate,
 ): WeightRate | null {
-  const days = filterDailyWeights(dailyWeights, getRangeEndingOn(today, RATE_DAY_COUNT));
+  const days = filterByRange(dailyWeights, getRangeEndingOn(today, RATE_DAY_COUNT));
   const offsets = days.map((day) => countDaysBetween(days[0].localDate, day.localDate));
   const spanDayCount = offsets.at(-1) ?? 0;
   if (spanDayCount < DAYS_PER_WEEK) return null;

@@ -1,5 +1,5 @@
 import type { DailyWeight } from '../dailyTotals';
-import { getRangeEndingOn, isInRange, type DateRange, type LocalDate } from '../localDate';
+import { filterByRange, getRangeEndingOn, type LocalDate } from '../localDate';
 import { calculateMean } from '../numbers';
 
 export const TREND_DAY_COUNT = 7;
@@ -8,19 +8,12 @@ export interface TrendPoint extends DailyWeight {
   trendKg: number;
 }
 
-export function filterDailyWeights(
-  dailyWeights: readonly DailyWeight[],
-  range: DateRange,
-): DailyWeight[] {
-  return dailyWeights.filter((day) => isInRange(day.localDate, range));
-}
-
 /** Returns the mean of the daily weights in the 7 days that end on `localDate`, or null if none. */
 export function calculateTrend(
   dailyWeights: readonly DailyWeight[],
   localDate: LocalDate,
 ): number | null {
-  const days = filterDailyWeights(dailyWeights, getRangeEndingOn(localDate, TREND_DAY_COUNT));
+  const days = filterByRange(dailyWeights, getRangeEndingOn(localDate, TREND_DAY_COUNT));
   return calculateMean(days.map((day) => day.weightKg));
 }
 

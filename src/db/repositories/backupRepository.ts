@@ -8,7 +8,6 @@ import {
   type Collections,
   type LogCounts,
 } from '@/core/backup/backupSchema';
-import type { Victory } from '@/core/entities';
 
 import type { Database } from '../database';
 import { insertRows } from '../insertRows';
@@ -28,12 +27,6 @@ export async function getLogCounts(database: Database): Promise<LogCounts> {
 export async function listPhotoFilePaths(database: Database): Promise<string[]> {
   const rows = await database.select({ filePath: tables.photos.filePath }).from(tables.photos);
   return rows.map((row) => row.filePath);
-}
-
-/** Oldest first. */
-export function listVictories(database: Database): Promise<Victory[]> {
-  const { victories } = tables;
-  return database.select().from(victories).orderBy(victories.localDate, victories.date).all();
 }
 
 /** Returns a consistent snapshot. Rows are in insertion order, which breaks ties between instants. */

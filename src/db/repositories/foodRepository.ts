@@ -1,10 +1,12 @@
-import { and, count, desc, eq, gt, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNull, max, sql, type SQL } from 'drizzle-orm';
 
 import { foodSchema, type Food } from '@/core/entities';
 
+import { matchAnyValue } from '../conditions';
 import type { Database } from '../database';
 import { foods, meals } from '../schema';
 
+const FREQUENT_FOOD_COUNT = 8;
 const MOST_USED_FIRST = [desc(foods.useCount), desc(foods.lastUsedAt)];
 
 async function findFood(database: Database, condition: SQL | undefined): Promise<Food | null> {
@@ -41,13 +43,13 @@ export function listFoods(database: Database): Promise<Food[]> {
 }
 
 /** Returns foods that have at least one meal, most used first. */
-export function listFrequentFoods(database: Database, limit: number): Promise<Food[]> {
+export function listFrequentFoods(database: Database): Promise<Food[]> {
   return database
     .select()
     .from(foods)
     .where(gt(foods.useCount, 0))
     .orderBy(...MOST_USED_FIRST)
-    .limit(limit)
+    .limit(FREQUENT_FOOD_COUNT)
     .all();
 }
 
@@ -86,9 +88,10 @@ export function deleteFood(database: Database, id: string): Promise<string[]> {
 export function restoreFood(database: Database, food: Food, mealIds: string[]): Promise<void> {
   return database.transaction(async (transaction) => {
     await saveFood(transaction, food);
-    // One JSON parameter, since `mealIds` can exceed SQLite's limit on bound parameters.
-    const idsQuery = sql`(select value from json_each(${JSON.stringify(mealIds)}))`;
-    await transaction.update(meals).set({ foodId: food.id }).where(inArray(meals.id, idsQuery));
+    await transaction
+      .update(meals)
+      .set({ foodId: food.id })
+      .where(matchAnyValue(meals.id, mealIds));
     await updateFoodUsage(transaction, food.id);
   });
 }

@@ -1,9 +1,10 @@
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { insightSchema, type DoseEntry, type Insight } from '@/core/entities';
 import type { WeighInDay } from '@/core/insights/doseVersusLoss';
 import type { LocalDate } from '@/core/localDate';
 
+import { matchAnyValue } from '../conditions';
 import type { Database } from '../database';
 import { doses, insights, weights } from '../schema';
 import { updateEntitlement } from './entitlementRepository';
@@ -47,12 +48,10 @@ export function listDoseHistory(
 
 /** Returns the mean weight of each of `dates` that has a weigh-in. */
 export function listWeightsOnDates(database: Database, dates: LocalDate[]): Promise<WeighInDay[]> {
-  // One JSON parameter, since `dates` can exceed SQLite's limit on bound parameters.
-  const datesQuery = sql`(select value from json_each(${JSON.stringify(dates)}))`;
   return database
     .select({ localDate: weights.localDate, weightKg: sql<number>`avg(${weights.weightKg})` })
     .from(weights)
-    .where(inArray(weights.localDate, datesQuery))
+    .where(matchAnyValue(weights.localDate, dates))
     .groupBy(weights.localDate)
     .all();
 }

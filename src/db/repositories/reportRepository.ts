@@ -1,7 +1,7 @@
 import { min } from 'drizzle-orm';
 
 import { MAX_PERIOD_TAIL_DAY_COUNT } from '@/core/doses/dosePeriods';
-import { addDays, type DateRange, type LocalDate } from '@/core/localDate';
+import { extendRangeStart, type DateRange, type LocalDate } from '@/core/localDate';
 import type { ReportLog } from '@/core/reports/rangeSummary';
 import { TREND_DAY_COUNT } from '@/core/weight/weightTrend';
 
@@ -14,8 +14,8 @@ import { listSymptoms } from './symptomRepository';
 
 /** Also reads the earlier doses and weights that the schedule and the trend in `range` depend on. */
 export async function getReportLog(database: Database, range: DateRange): Promise<ReportLog> {
-  const doseRange = { ...range, startDate: addDays(range.startDate, -MAX_PERIOD_TAIL_DAY_COUNT) };
-  const weightRange = { ...range, startDate: addDays(range.startDate, -TREND_DAY_COUNT) };
+  const doseRange = extendRangeStart(range, MAX_PERIOD_TAIL_DAY_COUNT);
+  const weightRange = extendRangeStart(range, TREND_DAY_COUNT);
   return {
     doses: await listDoses(database, doseRange),
     medications: await listMedications(database),

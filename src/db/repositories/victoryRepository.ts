@@ -5,6 +5,11 @@ import { victorySchema, type Victory } from '@/core/entities';
 import type { Database } from '../database';
 import { victories } from '../schema';
 
+/** Oldest first. */
+export function listVictories(database: Database): Promise<Victory[]> {
+  return database.select().from(victories).orderBy(victories.localDate, victories.date).all();
+}
+
 /** Newest first. */
 export function listRecentVictories(database: Database, limit: number): Promise<Victory[]> {
   return database

@@ -29,11 +29,11 @@ export function useDeleteAllData(): () => Promise<void> {
       await deleteAllRecords(database);
       queryClient.removeQueries({ type: 'inactive' });
       await deleteUnusedFiles(services);
-      // After the files, because it can fail on a full disk.
-      await truncateWriteAheadLog(database);
       await resetSyncState(keyValueStorage);
       await updatePreferences(DEFAULT_PREFERENCES);
       for (const id of await notifications.listScheduledIds()) await notifications.cancel(id);
+      // Last, because it can fail on a full disk.
+      await truncateWriteAheadLog(database);
       showToast({ message: t('backup.deleteAll.done') });
     },
     onError: () => showToast({ message: t('backup.deleteAll.failed'), isError: true }),

@@ -9,15 +9,14 @@ import {
   listDailyWater,
   listDailyWeights,
 } from '@/db/repositories/dailyTotalsRepository';
-import { getLastDose, listRecentDoses } from '@/db/repositories/doseRepository';
+import { listRecentDoses } from '@/db/repositories/doseRepository';
 import { listFrequentFoods } from '@/db/repositories/foodRepository';
 import { listMeals } from '@/db/repositories/mealRepository';
-import { getCurrentMedication } from '@/db/repositories/medicationRepository';
 import { listLoggingStreaks } from '@/db/repositories/streakRepository';
 import { listSymptoms } from '@/db/repositories/symptomRepository';
 import { getFirstWeight } from '@/db/repositories/weightRepository';
+import { requireDoseSchedule } from '@/features/medication/loadDoseSchedule';
 
-const FREQUENT_FOOD_COUNT = 8;
 /** A streak that this window clips is longer than every milestone. */
 const STREAK_WINDOW_DAY_COUNT = Math.max(...STREAK_BADGE_DAY_COUNTS) + 1;
 
@@ -25,17 +24,14 @@ export type StoredCoachLog = Omit<CoachLog, 'now' | 'profile' | 'lastBackupAt'>;
 
 /** Every query is bounded by a date range or a limit. */
 export async function loadCoachLog(database: Database, today: LocalDate): Promise<StoredCoachLog> {
-  const medication = await getCurrentMedication(database);
-  if (!medication) throw new Error('loadCoachLog requires a current medication');
   const weekRange = getMuscleGaugeRange(today);
   const weightRange = getRangeEndingOn(today, RATE_DAY_COUNT);
   const streakRange = getRangeEndingOn(today, STREAK_WINDOW_DAY_COUNT);
   return {
-    medication,
-    lastDose: await getLastDose(database, medication.id),
+    ...(await requireDoseSchedule(database)),
     previousDose: (await listRecentDoses(database, 2)).at(1) ?? null,
     todayMeals: await listMeals(database, getRangeEndingOn(today, 1)),
-    frequentFoods: await listFrequentFoods(database, FREQUENT_FOOD_COUNT),
+    frequentFoods: await listFrequentFoods(database),
     dailyNutrition: await listDailyNutrition(database, weekRange),
     dailyWater: await listDailyWater(database, weekRange),
     symptoms: await listSymptoms(database, weekRange),

@@ -1,11 +1,9 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-import { toLocalDate, type LocalDate } from '@/core/localDate';
+import { MS_PER_MINUTE, toLocalDate, type LocalDate } from '@/core/localDate';
 import { useServices } from '@/services/useServices';
 
 import { useOnResume } from './useOnResume';
-
-const MS_PER_MINUTE = 60_000;
 
 const NowContext = createContext(new Date(0));
 const TodayContext = createContext<LocalDate>('');

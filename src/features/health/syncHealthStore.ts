@@ -4,7 +4,7 @@ import { getProfile, updateProfile } from '@/db/repositories/profileRepository';
 import type { HealthDirection } from '@/services/healthStore/healthStore';
 
 import { exportWeights } from './exportWeights';
-import { importWeights } from './importWeights';
+import { importHealthRecords } from './importHealthRecords';
 import type { SyncServices } from './syncServices';
 import { updateSyncState } from './syncState';
 
@@ -43,7 +43,7 @@ export async function syncHealthStore(services: SyncServices): Promise<SyncResul
       await disableDirection(services, direction);
       result.refusedDirections.push(direction);
     } else if (direction === 'read') {
-      result.addedCount = await importWeights(services);
+      result.addedCount = await importHealthRecords(services);
     } else {
       await exportWeights(services);
     }

@@ -1,7 +1,6 @@
-import { listDosePeriods } from '@/core/doses/dosePeriods';
+import { getDoseLevelKey, listDosePeriods } from '@/core/doses/dosePeriods';
 import { analyzeLog } from '@/core/insights/analyzeLog';
 import {
-  getDoseLevelKey,
   listBoundaryDates,
   summarizeDoseLevels,
   type DoseLevel,
@@ -10,7 +9,7 @@ import { summarizeDoseWeek, type DoseWeekDay } from '@/core/insights/doseWeek';
 import { getAnalysisRange, type InsightLog } from '@/core/insights/logDays';
 import { mergeInsights, type MergedInsight } from '@/core/insights/mergeInsights';
 import { LIMITS } from '@/core/limits';
-import { addDays, toLocalDate, type LocalDate } from '@/core/localDate';
+import { extendRangeStart, toLocalDate, type LocalDate } from '@/core/localDate';
 import type { Database } from '@/db/database';
 import {
   listDailyNutrition,
@@ -46,7 +45,7 @@ async function loadInsightLog(
   today: LocalDate,
 ): Promise<InsightLog> {
   const range = getAnalysisRange(today);
-  const doseRange = { ...range, startDate: addDays(range.startDate, -LIMITS.intervalDays.max) };
+  const doseRange = extendRangeStart(range, LIMITS.intervalDays.max);
   const [medications, doses, dailyNutrition, dailyWater, dailyWeights, symptoms] =
     await Promise.all([
       listMedications(database),

@@ -6,8 +6,6 @@ import type { Database } from '@/db/database';
 import { listFoods, listFrequentFoods } from '@/db/repositories/foodRepository';
 import { findLastMealOfFood, listMeals } from '@/db/repositories/mealRepository';
 
-const FREQUENT_FOOD_COUNT = 8;
-
 export interface MealDay {
   localDate: LocalDate;
   meals: MealEntry[];
@@ -24,7 +22,7 @@ export async function loadMealDay(database: Database, localDate: LocalDate): Pro
 }
 
 export async function loadFrequentFoods(database: Database): Promise<FrequentFood[]> {
-  const foods = await listFrequentFoods(database, FREQUENT_FOOD_COUNT);
+  const foods = await listFrequentFoods(database);
   return Promise.all(
     foods.map(async (food) => {
       const lastMeal = await findLastMealOfFood(database, food.id);

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import {
   planReminders,
   type ReminderLog,
-  type ReminderSettings,
+  type ReminderPreferences,
 } from '@/core/reminders/reminderPlan';
 import type { Database } from '@/db/database';
 import { getLatestWeight } from '@/db/repositories/weightRepository';
@@ -24,7 +24,7 @@ export async function loadReminderLog(database: Database): Promise<ReminderLog |
 export async function reconcileReminders(
   { notifications, clock }: Pick<Services, 'notifications' | 'clock'>,
   log: ReminderLog | null,
-  settings: ReminderSettings,
+  settings: ReminderPreferences,
   t: TFunction,
 ): Promise<void> {
   const isGranted = (await notifications.getPermission()) === 'granted';

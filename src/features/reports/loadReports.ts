@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK, type DateRange, type LocalDate } from '@/core/localDate';
+import { DAYS_PER_WEEK, extendRangeStart, type DateRange, type LocalDate } from '@/core/localDate';
 import { buildVisitReport, type VisitReport } from '@/core/reports/visitReport';
 import { buildWeeklyReport, getWeekRange, type WeeklyReport } from '@/core/reports/weeklyReport';
 import type { Database } from '@/db/database';
@@ -9,7 +9,7 @@ export async function loadWeeklyReport(
   weekStart: LocalDate,
   today: LocalDate,
 ): Promise<WeeklyReport> {
-  const twoWeeks = { ...getWeekRange(weekStart), startDate: addDays(weekStart, -DAYS_PER_WEEK) };
+  const twoWeeks = extendRangeStart(getWeekRange(weekStart), DAYS_PER_WEEK);
   return buildWeeklyReport(await getReportLog(database, twoWeeks), weekStart, today);
 }
 

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { SYMPTOM_TYPES, type SymptomEntry } from '@/core/entities';
+import { SEVERITY_LEVELS, SYMPTOM_TYPES, type SymptomEntry } from '@/core/entities';
 import { toTimestamp } from '@/core/localDate';
 import { needsCarePrompt } from '@/core/symptoms/carePrompt';
 import { Column, Row } from '@/design/layout';
@@ -16,7 +16,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useServices } from '@/services/useServices';
 
 import { CareNotice } from './CareNotice';
-import { getSeverityName, SEVERITY_LEVELS } from './severity';
+import { getSeverityName } from './severity';
 import { useSymptomMutations } from './useSymptoms';
 
 /** Adds a symptom, or edits `entry`. */

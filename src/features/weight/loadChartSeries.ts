@@ -1,5 +1,5 @@
 import { listDosePeriods, MAX_PERIOD_TAIL_DAY_COUNT } from '@/core/doses/dosePeriods';
-import { addDays, type DateRange, type LocalDate } from '@/core/localDate';
+import { extendRangeStart, type DateRange, type LocalDate } from '@/core/localDate';
 import {
   getBucketDayCount,
   getChartRange,
@@ -15,10 +15,6 @@ import { listDoses } from '@/db/repositories/doseRepository';
 import { listMedications } from '@/db/repositories/medicationRepository';
 import { listBucketPoints } from '@/db/repositories/weightChartRepository';
 import { getFirstWeight } from '@/db/repositories/weightRepository';
-
-function extendRangeStart(range: DateRange, dayCount: number): DateRange {
-  return { ...range, startDate: addDays(range.startDate, -dayCount) };
-}
 
 async function loadDailyPoints(database: Database, range: DateRange): Promise<ChartPoint[]> {
   const dailyWeights = await listDailyWeights(

@@ -2,9 +2,8 @@ import { getNextDoseDate } from '@/core/doses/doseSchedule';
 import { getRangeEndingOn, type LocalDate } from '@/core/localDate';
 import type { Database } from '@/db/database';
 import { listDailyNutrition } from '@/db/repositories/dailyTotalsRepository';
-import { getLastDose } from '@/db/repositories/doseRepository';
-import { getCurrentMedication } from '@/db/repositories/medicationRepository';
 import { getProfile } from '@/db/repositories/profileRepository';
+import { loadDoseSchedule } from '@/features/medication/loadDoseSchedule';
 
 export interface WidgetFigures {
   today: LocalDate;
@@ -19,13 +18,12 @@ export async function loadWidgetFigures(
   today: LocalDate,
 ): Promise<WidgetFigures | null> {
   const profile = await getProfile(database);
-  const medication = await getCurrentMedication(database);
-  if (!profile || !medication) return null;
-  const lastDose = await getLastDose(database, medication.id);
+  const schedule = await loadDoseSchedule(database);
+  if (!profile || !schedule) return null;
   const [nutrition] = await listDailyNutrition(database, getRangeEndingOn(today, 1));
   return {
     today,
-    nextDoseDate: getNextDoseDate(lastDose, medication),
+    nextDoseDate: getNextDoseDate(schedule.lastDose, schedule.medication),
     proteinG: nutrition?.proteinG ?? 0,
     proteinTargetG: profile.proteinTargetG,
   };

@@ -1,6 +1,6 @@
 import type { HealthRecord, HealthWeight } from '@/core/health/healthRecord';
 
-export type HealthProvider = 'apple_health' | 'health_connect';
+export type HealthStoreKind = 'apple_health' | 'health_connect';
 export type HealthAvailability = 'available' | 'update_required' | 'unavailable';
 export type HealthDirection = 'read' | 'write';
 
@@ -19,7 +19,7 @@ export interface HealthHistory extends Omit<HealthChanges, 'deletedIds'> {
 
 /** The weigh-ins in Apple Health or Health Connect. A method rejects when the store fails. */
 export interface HealthStore {
-  provider: HealthProvider;
+  provider: HealthStoreKind;
   getAvailability(): Promise<HealthAvailability>;
   /** Shows the system's prompt. iOS hides a refused read, so `read` is always granted there. */
   requestAccess(direction: HealthDirection): Promise<boolean>;

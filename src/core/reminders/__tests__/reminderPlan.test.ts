@@ -5,14 +5,14 @@ import {
   planReminders,
   type Reminder,
   type ReminderLog,
-  type ReminderSettings,
+  type ReminderPreferences,
 } from '../reminderPlan';
 
 const dailyPill = { form: 'pill', intervalDays: 1 } as const;
 
 /** Defaults to a weekly injection with only the dose reminder on, at 08:00. */
-function buildPlan(now: string, overrides: Partial<ReminderLog & ReminderSettings>): Reminder[] {
-  const input: ReminderLog & ReminderSettings = {
+function buildPlan(now: string, overrides: Partial<ReminderLog & ReminderPreferences>): Reminder[] {
+  const input: ReminderLog & ReminderPreferences = {
     medication: { form: 'injection', intervalDays: 7 },
     lastDose: null,
     lastWeighInDate: null,

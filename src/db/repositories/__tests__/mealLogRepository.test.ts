@@ -64,13 +64,13 @@ describe('a food with one meal', () => {
 
   test('stops being frequent when the meal is deleted', async () => {
     await deleteMeal(database, meal.id);
-    expect(await listFrequentFoods(database, 10)).toEqual([]);
+    expect(await listFrequentFoods(database)).toEqual([]);
   });
 
   test('is listed after a food that has more meals', async () => {
     await logMeal(database, buildMeal(), buildFood({ name: 'Oats' }));
     await logMeal(database, buildMeal(), buildFood({ name: 'Oats' }));
-    const foods = await listFrequentFoods(database, 10);
+    const foods = await listFrequentFoods(database);
     expect(foods.map(({ name }) => name)).toEqual(['Oats', food.name]);
   });
 

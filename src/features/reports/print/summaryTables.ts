@@ -1,6 +1,7 @@
 import type { DateRange } from '@/core/localDate';
 import { html, type Markup } from '@/core/reports/html';
-import { SEVERITIES, type RangeSummary, type SymptomTally } from '@/core/reports/rangeSummary';
+import { SEVERITY_LEVELS } from '@/core/entities';
+import type { RangeSummary, SymptomTally } from '@/core/reports/rangeSummary';
 
 import type { ReportContext } from '../reportContext';
 import { formatAverage, getAverageMetrics, MISSING_VALUE } from '../reportMetrics';
@@ -52,7 +53,7 @@ export function renderSymptomTallies(context: ReportContext, tallies: SymptomTal
   const { t, formatters } = context;
   const title = t('reports.visit.symptomsBySeverity');
   if (tallies.length === 0) return renderSection(title, renderCaption(t('reports.noneLogged')));
-  const severityColumns = SEVERITIES.map((severity, index): TableColumn<SymptomTally> => ({
+  const severityColumns = SEVERITY_LEVELS.map((severity, index): TableColumn<SymptomTally> => ({
     heading: formatters.formatNumber(severity),
     kind: 'count',
     renderCell: ({ severityCounts }) => formatCount(context, severityCounts[index]),

@@ -19,7 +19,7 @@ function getHistoryStatus({ records, isLimited }: HealthHistory): SyncState['his
 }
 
 /** Applies the store's changes to the log. Returns the number of weigh-ins that were added. */
-export async function importWeights(services: SyncServices): Promise<number> {
+export async function importHealthRecords(services: SyncServices): Promise<number> {
   const { database, healthStore, keyValueStorage, clock, createId } = services;
   const state = await getSyncState(keyValueStorage);
   const initialFingerprint = await getImportFingerprint(database);
