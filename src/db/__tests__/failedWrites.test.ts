@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 
 import { openNodeDatabase } from '@dev/node/openNodeDatabase';
-import { seedWriteCases, WRITE_CASES } from '@dev/testing/writeCases';
 import { buildMeal, buildWater } from '@dev/testing/builders';
+import { seedWriteCases, WRITE_CASES } from '@dev/testing/writeCases';
 
 import type { Database } from '../database';
 import { saveMeals } from '../repositories/mealLogRepository';

@@ -1,9 +1,9 @@
-import { logError } from '@/services/logError';
 import { useTranslation } from 'react-i18next';
 
 import { toLocalDate, type LocalDate } from '@/core/localDate';
 import type { Database } from '@/db/database';
 import { useToast, type ToastOptions } from '@/features/overlays/useToast';
+import { logError } from '@/services/logError';
 import { useServices } from '@/services/useServices';
 
 export type WriteOperation = (database: Database, today: LocalDate) => Promise<unknown>;

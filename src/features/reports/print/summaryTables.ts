@@ -1,6 +1,6 @@
+import { SEVERITY_LEVELS } from '@/core/entities';
 import type { DateRange } from '@/core/localDate';
 import { html, type Markup } from '@/core/reports/html';
-import { SEVERITY_LEVELS } from '@/core/entities';
 import type { RangeSummary, SymptomTally } from '@/core/reports/rangeSummary';
 
 import type { ReportContext } from '../reportContext';
