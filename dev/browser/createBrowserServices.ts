@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { toLocalDate } from '@/core/localDate';
 import { openExpoDatabase } from '@/db/openExpoDatabase';
@@ -8,15 +8,6 @@ import { writePreferences } from '@/services/storage/preferenceStorage';
 import { createDeviceViewCapture } from '@/services/viewCapture/createDeviceViewCapture';
 
 import { applyModes, restoreDevSettings, saveDevSettings, type DevServices } from '../devSettings';
-import { createFakeCamera } from '../fakes/createFakeCamera';
-import { createFakeDocumentPicker } from '../fakes/createFakeDocumentPicker';
-import { createFakeFiles } from '../fakes/createFakeFiles';
-import { createFakeImagePicker } from '../fakes/createFakeImagePicker';
-import { createFakeLocale } from '../fakes/createFakeLocale';
-import { createFakePrinting } from '../fakes/createFakePrinting';
-import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
-import { createFakeSharing } from '../fakes/createFakeSharing';
-import { loadSampleLog } from '../samples/loadSampleLog';
 import { chooseFile, createObjectUrl, downloadFile } from './browserFiles';
 import { drawSamplePhoto } from './drawSamplePhoto';
 import { emulateFontScale } from './emulateFontScale';
@@ -26,6 +17,15 @@ import { openFileStore } from './openFileStore';
 import { openPrintJob } from './openPrintJob';
 import type { PreviewSetup } from './previewSetup';
 import { readBrowserLocale } from './readBrowserLocale';
+import { createFakeCamera } from '../fakes/createFakeCamera';
+import { createFakeDocumentPicker } from '../fakes/createFakeDocumentPicker';
+import { createFakeFiles } from '../fakes/createFakeFiles';
+import { createFakeImagePicker } from '../fakes/createFakeImagePicker';
+import { createFakeLocale } from '../fakes/createFakeLocale';
+import { createFakePrinting } from '../fakes/createFakePrinting';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { createFakeSharing } from '../fakes/createFakeSharing';
+import { loadSampleLog } from '../samples/loadSampleLog';
 
 async function applySetup(services: DevServices, setup: PreviewSetup): Promise<void> {
   const { database, clock, keyValueStorage } = services;
@@ -47,6 +47,8 @@ export async function createBrowserServices(): Promise<DevServices> {
   }
   // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // Nor can react-native-web move a screen reader's focus.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 
   const files = createFakeFiles({ createUri: createObjectUrl, store: await openFileStore() });
   const services: FakeServices = {

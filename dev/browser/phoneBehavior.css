@@ -20,3 +20,8 @@
 :has(> input[role='switch']) > :nth-child(2) {
   background-color: white !important;
 }
+
+/* Yoga shrinks text below the width of its longest word. */
+[dir='auto']:not(input, textarea) {
+  min-width: 0;
+}

@@ -16,6 +16,7 @@ interface ChipProps {
   icon?: IconComponent;
   tone?: Tone;
   fills?: boolean;
+  isCompact?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -27,6 +28,7 @@ export function Chip({
   icon,
   tone = 'primary',
   fills,
+  isCompact,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -41,6 +43,7 @@ export function Chip({
       style={[
         styles.chip,
         fills && styles.filling,
+        (fills || isCompact) && styles.compact,
         isSelected && { backgroundColor: colors[tone], borderColor: colors[tone] },
       ]}
     >
@@ -114,5 +117,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  filling: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  filling: { flexGrow: 1 },
+  compact: { paddingHorizontal: spacing.sm },
 }));

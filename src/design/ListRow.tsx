@@ -4,13 +4,16 @@ import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import type { Tone } from './colors';
 import { Icon, IconTile, type IconComponent } from './Icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text, type TextColor } from './Text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps {
   title: string;
+  /** Follows `title`, on the next line if it does not fit. */
+  tag?: ReactNode;
   subtitle?: string;
   /** The user's own text, cut to two lines. */
   note?: string;
@@ -24,9 +27,13 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-/** Has no horizontal padding: it belongs in a card or a sheet. */
+/**
+ * Has no horizontal padding: it belongs in a card or a sheet. With large text, `icon` is omitted
+ * and `value` moves under `title`.
+ */
 export function ListRow({
   title,
+  tag,
   subtitle,
   note,
   icon,
@@ -37,11 +44,26 @@ export function ListRow({
   hasChevron,
   onPress,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueText = !!value && (
+    <Text
+      weight={hasChevron ? 'regular' : 'bold'}
+      color={valueColor ?? (hasChevron ? 'secondaryText' : 'text')}
+      isEndAligned={!isLargeText}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={38} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} size={38} />}
       <Column gap="none" fills>
-        <Text weight="semibold">{title}</Text>
+        <Row gap="none" wraps style={styles.titleRow}>
+          <Text weight="semibold">{title}</Text>
+          {tag}
+        </Row>
+        {isLargeText && valueText}
         {!!subtitle && (
           <Text variant="caption" color="secondaryText">
             {subtitle}
@@ -53,21 +75,17 @@ export function ListRow({
           </Text>
         )}
       </Column>
-      {!!value && (
-        <Text
-          weight={hasChevron ? 'regular' : 'bold'}
-          color={valueColor ?? (hasChevron ? 'secondaryText' : 'text')}
-          isEndAligned
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="secondaryText" size={18} isDirectional />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible={!trailing} style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <Pressable
       role="button"
@@ -119,6 +137,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
+  titleRow: { columnGap: spacing.sm },
   pressed: { opacity: 0.55 },
   value: { maxWidth: '45%', flexShrink: 0 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from './colors';
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius } from './tokens';
@@ -29,10 +30,10 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('\n') : undefined);
   return (
     <Row
       role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'polite' : undefined}
       align="flex-start"
       style={[styles.notice, { backgroundColor: colors.tints[tone] }]}
     >

@@ -12,10 +12,10 @@ interface StatTileProps {
   children?: ReactNode;
 }
 
-/** A small card with one figure. Tiles in a `Row` with `align="stretch"` share its width. */
+/** A small card with one figure. It belongs in a `TileRow`. */
 export function StatTile({ label, value, onPress, children }: StatTileProps): ReactElement {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card accessible onPress={onPress} style={styles.tile}>
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
@@ -25,4 +25,4 @@ export function StatTile({ label, value, onPress, children }: StatTileProps): Re
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 2, padding: 14 } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, gap: 2, padding: 14 } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Colors, Tone } from './colors';
@@ -16,6 +16,7 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
   /** Aligns the text with the end of the line, as for a column of figures. */
   isEndAligned?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 /** Large type grows less than body text, as in the systems' own type scales. */

@@ -1,6 +1,6 @@
 import {
   createContext,
-  use,
+  useContext,
   useState,
   type ComponentType,
   type ReactElement,
@@ -10,6 +10,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme';
 import { radius, spacing } from './tokens';
@@ -36,9 +37,10 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" weight="semibold" color="symptom">
+    <Text role="alert" variant="caption" weight="semibold" color="symptom">
       {message}
     </Text>
   );
@@ -57,7 +59,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const Input = use(InputComponentContext);
+  const Input = useContext(InputComponentContext);
   const styles = useStyles();
   const { colors, mode } = useTheme();
   // Unlike text, an input is not realigned in a right-to-left layout.
@@ -72,7 +74,7 @@ export function TextField({
       )}
       <Row gap="sm" style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
         {icon && (
-          <View style={styles.icon}>
+          <View style={inputProps.multiline && styles.firstLineIcon}>
             <Icon icon={icon} color="secondaryText" />
           </View>
         )}
@@ -118,7 +120,7 @@ const useStyles = createThemedStyles(({ colors, typeface }) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.symptom },
-  icon: { height: INPUT_HEIGHT, alignSelf: 'flex-start', justifyContent: 'center' },
+  firstLineIcon: { height: INPUT_HEIGHT, alignSelf: 'flex-start', justifyContent: 'center' },
   leftAligned: { textAlign: 'left' },
   rightAligned: { textAlign: 'right' },
   input: {

@@ -14,8 +14,8 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { BadgeArtwork } from './artwork/BadgeArtwork';
 import { describeBadgeProgress, getBadgeTitle } from './describeBadge';
 
-/** From this font scale on, the titles need two columns instead of three. */
-const LARGE_FONT_SCALE = 1.3;
+/** In points at the default text size. A narrower window shows two badges a line. */
+const MIN_THREE_COLUMN_WIDTH = 350;
 const BADGE_TONES: Record<BadgeKind, Tone> = {
   first_dose: 'dose',
   protein: 'protein',
@@ -26,7 +26,7 @@ const BADGE_TONES: Record<BadgeKind, Tone> = {
 function BadgeTile({ badge }: { badge: BadgeStatus }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { earnedDate, kind, progress, threshold } = badge;
   const title = getBadgeTitle(t, formatters, badge);
   const caption = earnedDate
@@ -36,7 +36,7 @@ function BadgeTile({ badge }: { badge: BadgeStatus }): ReactElement {
     <Column
       gap="xs"
       align="center"
-      style={[styles.tile, fontScale >= LARGE_FONT_SCALE && styles.wideTile]}
+      style={[styles.tile, width / fontScale < MIN_THREE_COLUMN_WIDTH && styles.wideTile]}
     >
       <BadgeArtwork badge={badge} />
       <Column accessible gap="none">

@@ -6,6 +6,7 @@ import { LOG_NAMES, type LogCounts } from '@/core/backup/backupSchema';
 import { IconTile } from '@/design/Icon';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { LOG_APPEARANCE } from './logAppearance';
@@ -18,6 +19,7 @@ interface LogCountTableProps {
 
 export function LogCountTable({ backupCounts, phoneCounts }: LogCountTableProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatNumber } = useFormatters();
   return (
     <Column role="list" gap="sm">
@@ -40,7 +42,7 @@ export function LogCountTable({ backupCounts, phoneCounts }: LogCountTableProps)
           phoneCount && t('backup.restore.comparison', { name, phoneCount, backupCount });
         return (
           <Row key={logName} accessible role="listitem" aria-label={label} gap="sm">
-            <IconTile icon={icon} tone={tone} size={32} />
+            {!isLargeText && <IconTile icon={icon} tone={tone} size={32} />}
             <Text style={styles.name}>{name}</Text>
             {phoneCount && (
               <Text color="secondaryText" isEndAligned style={styles.count}>

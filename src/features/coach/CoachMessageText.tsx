@@ -15,7 +15,7 @@ export function CoachMessageText({ message }: { message: CoachMessage }): ReactE
   const formatters = useFormatters();
   const { id, topic, figures } = message;
   return (
-    <Text aria-live="polite" testID="coach-message">
+    <Text accessibilityLiveRegion="polite" testID="coach-message">
       <RichText i18nKey={`coach.messages.${id}`} values={formatCoachFigures(figures, formatters)} />
       {isCareTeamTopic(topic) && ` ${t(`coach.endings.${topic}`)}`}
     </Text>

@@ -42,8 +42,8 @@ export function SitePicker({ rotation, value, onChange }: SitePickerProps): Reac
 
   return (
     <View style={styles.panel}>
-      <Row align="flex-start" justify="space-between" gap="sm" style={styles.header}>
-        <Column gap="none" fills>
+      <Row align="flex-start" justify="space-between" gap="sm" wraps style={styles.header}>
+        <Column gap="none" style={styles.siteName}>
           <Text weight="bold">{value ? t(`doses.sites.${value}`) : t('doses.rotation.label')}</Text>
           <Text variant="caption" color="secondaryText">
             {value ? describeLastUse(value) : t('doses.rotation.unknown')}
@@ -91,6 +91,7 @@ export function SitePicker({ rotation, value, onChange }: SitePickerProps): Reac
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: { borderRadius: radius.tile, backgroundColor: colors.background },
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  siteName: { flexShrink: 1 },
   map: { alignItems: 'center' },
   leftLabel: { position: 'absolute', left: spacing.lg, bottom: spacing.md },
   rightLabel: { position: 'absolute', right: spacing.lg, bottom: spacing.md },

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row } from '@/design/layout';
+import { Column } from '@/design/layout';
 import { Text } from '@/design/Text';
+import { TileRow } from '@/design/TileRow';
 import { FormNumberField, FormTextField } from '@/features/forms/fields';
 
 import type { FoodFieldValues } from './useFoodFields';
@@ -28,22 +29,20 @@ export function FoodFields({ basis, barcode }: FoodFieldsProps): ReactElement {
       />
       <Column gap="xs">
         <Text weight="bold">{basis}</Text>
-        <Row align="flex-start">
+        <TileRow minTileWidth={120}>
           <FormNumberField
             control={control}
             name="kcalPerServing"
             label={t('common.calories')}
             unit={t('units.kcal')}
-            fills
           />
           <FormNumberField
             control={control}
             name="proteinGPerServing"
             label={t('common.protein')}
             unit={t('units.g')}
-            fills
           />
-        </Row>
+        </TileRow>
       </Column>
     </>
   );

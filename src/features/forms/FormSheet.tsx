@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/design/Button';
 import { Text } from '@/design/Text';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { Sheet } from '@/features/overlays/Sheet';
 import { useSheet } from '@/features/overlays/useSheet';
 
@@ -16,7 +17,7 @@ interface FormSheetProps<Input extends FieldValues, Output> {
   onSave(values: Output): Promise<boolean>;
   /** Adds a Delete button. Resolves to true to close the sheet. */
   onDelete?: () => Promise<boolean>;
-  /** A caption above the Save button. */
+  /** A caption above the Save button. With large text it scrolls with the fields. */
   footnote?: string;
   /** The field that takes the focus once the sheet is open. */
   initialFocusName?: Path<Input>;
@@ -37,6 +38,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
   const { isDirty } = useFormState({ control: form.control });
+  const isLargeText = useIsLargeText();
   const isSavingOrSaved = useRef(false);
 
   async function saveValues(values: Output): Promise<void> {
@@ -50,13 +52,14 @@ export function FormSheet<Input extends FieldValues, Output>({
     if (await onDelete?.()) closeSheet();
   }
 
+  const footnoteText = !!footnote && (
+    <Text variant="caption" color="secondaryText" isCentered>
+      {footnote}
+    </Text>
+  );
   const footer = (
     <>
-      {!!footnote && (
-        <Text variant="caption" color="secondaryText" isCentered>
-          {footnote}
-        </Text>
-      )}
+      {!isLargeText && footnoteText}
       <Button label={saveLabel} onPress={() => void form.handleSubmit(saveValues)()} />
     </>
   );
@@ -68,6 +71,7 @@ export function FormSheet<Input extends FieldValues, Output>({
       onOpened={initialFocusName && (() => form.setFocus(initialFocusName))}
     >
       {children}
+      {isLargeText && footnoteText}
       {onDelete && (
         <Button
           label={t('common.delete')}

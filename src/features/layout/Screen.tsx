@@ -64,6 +64,8 @@ export function Screen({ children, ...frameProps }: ScreenFrameProps): ReactElem
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
+        // A hardware keyboard can then scroll a screen that has no control.
+        tabIndex={0}
         bottomOffset={spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, padding]}

@@ -9,10 +9,10 @@ import { getSlotAtHour } from '@/core/meals/mealSlots';
 import type { MealDestination } from '@/core/meals/newMeal';
 import { ChipGroup } from '@/design/Chip';
 import { Icon, type IconComponent } from '@/design/Icon';
-import { Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
+import { TileRow } from '@/design/TileRow';
 import { radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
 import { useNow } from '@/features/data/clock';
@@ -85,7 +85,7 @@ export function AddMealSheet(props: Partial<MealDestination>): ReactElement {
       />
       <FoodSearchField value={searchText} onChangeText={setSearchText} />
       {!query && (
-        <Row gap="sm" align="stretch">
+        <TileRow minTileWidth={80} gap="sm">
           <SourceTile
             icon={ScanBarcode}
             label={t('meals.scan')}
@@ -97,7 +97,7 @@ export function AddMealSheet(props: Partial<MealDestination>): ReactElement {
             onPress={() => openSource('/recipes')}
           />
           <SourceTile icon={PencilLine} label={t('meals.manual')} onPress={() => openForm({})} />
-        </Row>
+        </TileRow>
       )}
       <QueryContent query={choicesQuery} skeletonHeight={320}>
         {(choices) => (
@@ -125,7 +125,7 @@ export function AddMealSheet(props: Partial<MealDestination>): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.xs,

@@ -11,6 +11,7 @@ import { IconTile } from '@/design/Icon';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { radius, spacing } from '@/design/tokens';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { useNow } from '@/features/data/clock';
 import { describeNutrition } from '@/features/foods/describeFood';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -34,6 +35,7 @@ interface FrequentStripProps {
 export function FrequentStrip({ frequentFoods, localDate }: FrequentStripProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const isLargeText = useIsLargeText();
   const logMeal = useLogMeal();
   const hour = useNow().getHours();
   const currentSlot = localDate === formatters.today ? getSlotAtHour(hour) : null;
@@ -69,8 +71,8 @@ export function FrequentStrip({ frequentFoods, localDate }: FrequentStripProps):
               style={styles.card}
             >
               <IconTile icon={Plus} size={34} />
-              <Column gap="none" style={styles.text}>
-                <Text weight="bold" numberOfLines={1}>
+              <Column gap="none" style={isLargeText ? styles.wideText : styles.text}>
+                <Text weight="bold" numberOfLines={isLargeText ? 2 : 1}>
                   {food.name}
                 </Text>
                 <Text variant="caption" color="secondaryText">
@@ -98,4 +100,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   text: { maxWidth: 180 },
+  wideText: { maxWidth: 250 },
 });

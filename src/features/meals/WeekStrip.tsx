@@ -16,7 +16,7 @@ import { Button, IconButton } from '@/design/Button';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
-import { radius, spacing } from '@/design/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
 import { useFormatters } from '@/i18n/useFormatters';
 
@@ -129,7 +129,8 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElem
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { marginTop: -spacing.xs, marginEnd: -6 },
   title: { flex: 1 },
-  days: { marginHorizontal: -2 },
+  // On a 320 pt phone the days extend into the screen's padding.
+  days: { alignSelf: 'center', width: '100%', minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE },
   day: { flex: 1, alignItems: 'center', paddingVertical: 7, borderRadius: radius.tile },
   selectedDay: { backgroundColor: colors.primary },
   dot: { width: 5, height: 5, marginTop: 2, borderRadius: radius.pill },

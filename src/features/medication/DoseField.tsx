@@ -54,14 +54,14 @@ export function DoseField<Input extends FieldValues, Output>({
               accessibilityLabel={formatDose(strengthMg)}
               isSelected={!isTyped && strengthMg === selectedStrengthMg}
               onPress={() => selectStrength(strengthMg)}
-              fills
+              isCompact
             />
           ))}
           <Chip
             label={t('common.other')}
             isSelected={isTyped}
             onPress={() => setIsTyped(true)}
-            fills
+            isCompact
           />
         </Row>
       </Column>

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/design/Button';
 import { FadeIn } from '@/design/FadeIn';
 import { Column } from '@/design/layout';
+import { useTitleFocus } from '@/design/screenReader';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
@@ -25,18 +26,18 @@ interface ConfirmationDialogProps {
 export function ConfirmationDialog({ options, onAnswer }: ConfirmationDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const titleRef = useTitleFocus();
   useBackButton(() => onAnswer(false));
   return (
     <View style={styles.backdrop}>
       <FadeIn
         role="alertdialog"
         aria-label={options.title}
-        aria-live="assertive"
         onAccessibilityEscape={() => onAnswer(false)}
         style={styles.dialog}
       >
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
+          <Text ref={titleRef} role="heading" variant="title">
             {options.title}
           </Text>
           {!!options.message && <Text color="secondaryText">{options.message}</Text>}

@@ -56,12 +56,17 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
     <ToastHost>
       <ConfirmationContext value={requestConfirmation}>
         <SheetControlsContext value={sheetControls}>
-          <View style={styles.screens} aria-hidden={sheet?.isClosing === false || !!confirmation}>
+          <View
+            collapsable={false}
+            style={styles.screens}
+            aria-hidden={sheet?.isClosing === false || !!confirmation}
+          >
             {children}
           </View>
           {sheet && (
             <View
               key={sheet.key}
+              collapsable={false}
               style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}
               aria-hidden={sheet.isClosing || !!confirmation}
             >

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/design/Button';
 import { Column, Row } from '@/design/layout';
+import { useTitleFocus } from '@/design/screenReader';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
@@ -46,11 +47,12 @@ export function SheetHeader(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { title, requestClose } = use(SheetChromeContext);
+  const titleRef = useTitleFocus();
   return (
     <View style={styles.header}>
       <View style={styles.handle} />
       <Row justify="space-between">
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text ref={titleRef} role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>
         <IconButton

@@ -9,8 +9,9 @@ import type { Photo } from '@/core/entities';
 import { measureProgress } from '@/core/photos/progress';
 import { Card } from '@/design/Card';
 import { EmptyState } from '@/design/EmptyState';
-import { Column, Row } from '@/design/layout';
+import { Column } from '@/design/layout';
 import { StatTile } from '@/design/StatTile';
+import { TileRow } from '@/design/TileRow';
 import { QueryContent } from '@/features/layout/QueryContent';
 import { Screen } from '@/features/layout/Screen';
 import { useSheet } from '@/features/overlays/useSheet';
@@ -35,7 +36,11 @@ function PhotoComparison({ photos }: { photos: Photo[] }): ReactElement {
       <EmptyState
         title={t('photos.compare.needsTwoTitle')}
         message={t('photos.compare.needsTwoMessage')}
-        action={{ label: t('photos.add'), icon: Camera, onPress: () => openSheet(<AddPhotoSheet />) }}
+        action={{
+          label: t('photos.add'),
+          icon: Camera,
+          onPress: () => openSheet(<AddPhotoSheet />),
+        }}
       />
     );
   }
@@ -51,12 +56,12 @@ function PhotoComparison({ photos }: { photos: Photo[] }): ReactElement {
           </Column>
         ))}
       </Card>
-      <Row align="stretch">
+      <TileRow minTileWidth={150}>
         <StatTile label={t('photos.compare.timeBetween')} value={formatDuration(t, dayCount)} />
         {changeKg !== null && (
           <StatTile label={t('reports.visit.weightChange')} value={formatWeightChange(changeKg)} />
         )}
-      </Row>
+      </TileRow>
       <PhotoPairPicker photos={photos} pair={pair} />
     </>
   );

@@ -38,7 +38,7 @@ function PhotoTools(): ReactElement {
           icon={Columns2}
           title={t('pro.features.photoCompare.title')}
           subtitle={t('pro.features.photoCompare.description')}
-          trailing={<LockedTag feature="photoCompare" />}
+          tag={<LockedTag feature="photoCompare" />}
           hasChevron
           onPress={() => router.push('/photo-compare')}
         />
@@ -104,7 +104,11 @@ export function PhotosScreen(): ReactElement {
             message={t('photos.emptyMessage')}
             action={addAction}
           >
-            <Button label={t('photos.picture.title')} variant="plain" onPress={openProgressPicture} />
+            <Button
+              label={t('photos.picture.title')}
+              variant="plain"
+              onPress={openProgressPicture}
+            />
           </EmptyState>
         )}
       </QueryContent>

@@ -11,6 +11,7 @@ import { Row } from '@/design/layout';
 import { StatTile } from '@/design/StatTile';
 import { Tag } from '@/design/Tag';
 import { Text } from '@/design/Text';
+import { TileRow } from '@/design/TileRow';
 import { radius } from '@/design/tokens';
 import { Screen } from '@/features/layout/Screen';
 import { MealFormSheet } from '@/features/meals/MealFormSheet';
@@ -66,11 +67,11 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
           ))}
         </Row>
       )}
-      <Row align="stretch">
+      <TileRow minTileWidth={88}>
         <StatTile label={t('common.protein')} value={formatters.formatGrams(recipe.proteinG)} />
         <StatTile label={t('common.calories')} value={formatters.formatNumber(recipe.kcal)} />
         <StatTile label={t('recipes.time')} value={formatDuration(t, formatters, recipe.minutes)} />
-      </Row>
+      </TileRow>
       <IngredientsCard ingredients={recipe.ingredients} />
       <Card>
         <RecipeMarkdown

@@ -23,7 +23,7 @@ import { RecipeCard } from './RecipeCard';
 import { TAG_ICONS } from './recipeLabels';
 
 /** At the default text size, including the gap. Larger text leaves fewer columns. */
-const MIN_COLUMN_WIDTH = 150;
+const MIN_COLUMN_WIDTH = 165;
 const CELL_PADDING = spacing.md / 2;
 
 export function RecipesScreen(): ReactElement {

@@ -10,14 +10,14 @@ import type { KeyFigure } from './keyFigures';
 
 interface KeyFigureCardProps {
   figure: KeyFigure;
-  /** Shares the width of a `Row` with another card. */
-  isHalfWidth?: boolean;
+  /** Takes the height of its line in a `TileRow`. */
+  isTile?: boolean;
   children?: ReactNode;
 }
 
-export function KeyFigureCard({ figure, isHalfWidth, children }: KeyFigureCardProps): ReactElement {
+export function KeyFigureCard({ figure, isTile, children }: KeyFigureCardProps): ReactElement {
   return (
-    <Card style={isHalfWidth && styles.halfWidth}>
+    <Card style={isTile && styles.tile}>
       <Column accessible gap="none">
         <Text variant="caption" weight="bold" color={figure.tone}>
           {figure.label}
@@ -38,6 +38,6 @@ export function KeyFigureCard({ figure, isHalfWidth, children }: KeyFigureCardPr
 }
 
 const styles = StyleSheet.create({
-  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  tile: { flexGrow: 1 },
   valueRow: { marginVertical: 2 },
 });

@@ -50,7 +50,7 @@ export function ReportsScreen(): ReactElement {
           icon={Stethoscope}
           title={t('reports.visit.title')}
           subtitle={t('pro.features.doctorReport.description')}
-          trailing={<LockedTag feature="doctorReport" />}
+          tag={<LockedTag feature="doctorReport" />}
           hasChevron
           onPress={() => router.push('/visit-report')}
         />

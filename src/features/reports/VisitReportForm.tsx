@@ -15,6 +15,7 @@ import { ChipGroup } from '@/design/Chip';
 import { Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
 import { Notice } from '@/design/Notice';
+import { TileRow } from '@/design/TileRow';
 import { QueryContent } from '@/features/layout/QueryContent';
 import { Screen } from '@/features/layout/Screen';
 import { useSheet } from '@/features/overlays/useSheet';
@@ -50,11 +51,11 @@ export function VisitReportForm({ firstLogDate }: { firstLogDate: LocalDate }): 
       return <Notice icon={Info} message={t('reports.visit.emptyRange')} />;
     }
     return (
-      <Row align="stretch" wraps>
+      <TileRow minTileWidth={150}>
         {describeVisitReport(context, visitReport).map((figure) => (
-          <KeyFigureCard key={figure.label} figure={figure} isHalfWidth />
+          <KeyFigureCard key={figure.label} figure={figure} isTile />
         ))}
-      </Row>
+      </TileRow>
     );
   }
 
@@ -74,7 +75,9 @@ export function VisitReportForm({ firstLogDate }: { firstLogDate: LocalDate }): 
         icon={Share}
         isBusy={isSharing}
         isDisabled={!report}
-        onPress={() => report && sharePdf(`andante-visit-${range.endDate}.pdf`, createDocument(report))}
+        onPress={() =>
+          report && sharePdf(`andante-visit-${range.endDate}.pdf`, createDocument(report))
+        }
         style={styles.action}
       />
     </Row>

@@ -53,7 +53,7 @@ export function WeekPicker({ week, onChange }: WeekPickerProps): ReactElement {
           <Text variant="caption" color="secondaryText" isCentered>
             {t(isCurrentWeek ? 'reports.weekly.inProgress' : 'reports.weekly.title')}
           </Text>
-          <Text variant="heading" aria-live="polite" isCentered>
+          <Text variant="heading" accessibilityLiveRegion="polite" isCentered>
             {formatDateRange(week)}
           </Text>
         </Touchable>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { WeeklyReport } from '@/core/reports/weeklyReport';
 import { ListCard } from '@/design/Card';
-import { Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
 import { Text } from '@/design/Text';
+import { TileRow } from '@/design/TileRow';
 
 import { KeyFigureCard } from './KeyFigureCard';
 import { describeWeeklyReport } from './keyFigures';
@@ -30,10 +30,10 @@ export function WeeklyCards({ report }: { report: WeeklyReport }): ReactElement 
   return (
     <>
       {renderAverageCard('weightKg')}
-      <Row align="stretch">
-        <KeyFigureCard figure={figures.doses} isHalfWidth />
-        <KeyFigureCard figure={figures.symptoms} isHalfWidth />
-      </Row>
+      <TileRow minTileWidth={130}>
+        <KeyFigureCard figure={figures.doses} isTile />
+        <KeyFigureCard figure={figures.symptoms} isTile />
+      </TileRow>
       {renderAverageCard('proteinG')}
       {renderAverageCard('kcal')}
       {renderAverageCard('waterMl')}

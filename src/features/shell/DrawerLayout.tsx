@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createThemedStyles, useTheme } from '@/design/theme';
+import { useIsLargeText } from '@/design/useIsLargeText';
 
 import { DrawerMenu } from './DrawerMenu';
 
@@ -17,6 +18,7 @@ export function DrawerLayout(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Drawer
       drawerContent={({ state, navigation }) => (
@@ -31,7 +33,7 @@ export function DrawerLayout(): ReactElement {
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
-        drawerStyle: styles.drawer,
+        drawerStyle: [styles.drawer, isLargeText && styles.wideDrawer],
         sceneStyle: styles.scene,
         overlayColor: colors.backdrop,
         overlayAccessibilityLabel: t('shell.closeMenu'),
@@ -44,5 +46,6 @@ export function DrawerLayout(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   drawer: { width: 288, overflow: 'hidden', backgroundColor: colors.surface },
+  wideDrawer: { width: '88%' },
   scene: { backgroundColor: colors.background },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/design/Icon';
 import { Row } from '@/design/layout';
@@ -18,9 +18,13 @@ import { getGlassMl, useAddWater } from '@/features/water/useWater';
 import { WeightSheet } from '@/features/weight/WeightSheet';
 import { useFormatters } from '@/i18n/useFormatters';
 
+/** Below this width, five labels fit on one line only in smaller type. */
+const MIN_REGULAR_WIDTH = 360;
+
 export function QuickAddRow(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const { units, formatVolume } = useFormatters();
   const { openSheet } = useSheet();
   const addWater = useAddWater();
@@ -66,13 +70,13 @@ export function QuickAddRow(): ReactElement {
   ] as const;
 
   return (
-    <Row gap="xs" align="flex-start" justify="center" wraps>
+    <Row gap="xs" align="flex-start" justify="center" wraps style={styles.row}>
       {actions.map(({ label, name, icon, tone, onPress }) => (
         <Touchable key={tone} aria-label={name} onPress={onPress} style={styles.action}>
-          <View style={styles.tile}>
+          <View style={[styles.tile, isNarrow && styles.narrowTile]}>
             <Icon icon={icon} color={tone} size={24} />
           </View>
-          <Text variant="caption" weight="bold" isCentered>
+          <Text variant="caption" weight="bold" isCentered style={isNarrow && styles.narrowLabel}>
             {label}
           </Text>
         </Touchable>
@@ -82,6 +86,9 @@ export function QuickAddRow(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ raisedSurface }) => ({
+  row: { rowGap: spacing.md },
+  narrowTile: { width: 48, height: 48 },
+  narrowLabel: { fontSize: 11 },
   action: { flexGrow: 1, minWidth: '17%', alignItems: 'center', gap: spacing.xs },
   tile: {
     ...raisedSurface,

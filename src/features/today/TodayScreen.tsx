@@ -8,6 +8,7 @@ import { FadeIn } from '@/design/FadeIn';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { createThemedStyles, useTheme } from '@/design/theme';
+import { TileRow } from '@/design/TileRow';
 import { spacing } from '@/design/tokens';
 import { StreakPill } from '@/features/achievements/StreakPill';
 import { CoachCard } from '@/features/coach/CoachCard';
@@ -69,10 +70,10 @@ export function TodayScreen(): ReactElement {
           <QuickAddRow />
           <NextDoseCard />
           <NutritionCard />
-          <Row align="stretch">
+          <TileRow minTileWidth={130}>
             <WeightTrendTile />
             <WaterTile />
-          </Row>
+          </TileRow>
         </FadeIn>
       </ScrollView>
     </View>

@@ -6,6 +6,7 @@ import { roundToDecimals } from '@/core/numbers';
 import type { DrawVolume, VialInput, VialResult } from '@/core/vial/vialCalculation';
 import { Card } from '@/design/Card';
 import { Column } from '@/design/layout';
+import { useAnnouncement } from '@/design/screenReader';
 import { Text } from '@/design/Text';
 import { useFormatters } from '@/i18n/useFormatters';
 
@@ -70,6 +71,7 @@ export function VialResultCard({
   const { formatNumber } = useFormatters();
   const formatMl = useMlFormatter();
   const units = result.status === 'fits' ? result.units : null;
+  useAnnouncement(result.status === 'over_capacity' ? t('vial.overCapacityTitle') : undefined);
   return (
     <Card>
       <Column aria-live="polite" gap="none" justify="center" style={styles.headline}>

@@ -6,15 +6,24 @@ import { parseNumber } from '@/core/parseNumber';
 import { calculateDrawVolume, isPositiveNumber, SYRINGES } from '@/core/vial/vialCalculation';
 import { Card } from '@/design/Card';
 import { ChipGroup } from '@/design/Chip';
-import { Row } from '@/design/layout';
 import { Notice } from '@/design/Notice';
 import { Text } from '@/design/Text';
 import { TextField, type TextFieldProps } from '@/design/TextField';
+import { TileRow } from '@/design/TileRow';
 import { Screen } from '@/features/layout/Screen';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { VialResultCard } from './VialResultCard';
 import { BetweenMarksWarning, DoseChangeWarning } from './VialWarnings';
+
+/** Holds an amount and its unit. */
+const MIN_FIELD_WIDTH = 140;
+const LABEL_CHARACTER_WIDTH = 7;
+
+/** The fields stack where a label would wrap, which would leave their boxes misaligned. */
+function getMinFieldWidth(labels: string[]): number {
+  return Math.max(MIN_FIELD_WIDTH, ...labels.map((label) => label.length * LABEL_CHARACTER_WIDTH));
+}
 
 /** "0" and "0." are the start of a valid amount, so they are errors only once the field is left. */
 function AmountField({ value, ...props }: TextFieldProps & { value: string }): ReactElement {
@@ -28,7 +37,6 @@ function AmountField({ value, ...props }: TextFieldProps & { value: string }): R
       inputMode="decimal"
       maxLength={8}
       selectTextOnFocus
-      fills
       error={isIncomplete || isPositiveNumber(amount) ? undefined : t('vial.positiveNumber')}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
@@ -54,7 +62,7 @@ export function VialScreen(): ReactElement {
   return (
     <Screen title={t('shell.screens.vial')}>
       <Card>
-        <Row align="flex-start">
+        <TileRow minTileWidth={getMinFieldWidth([t('vial.strength'), t('vial.dose')])}>
           <AmountField
             label={t('vial.strength')}
             unit={t('vial.mgPerMl')}
@@ -67,7 +75,7 @@ export function VialScreen(): ReactElement {
             value={doseText}
             onChangeText={setDoseText}
           />
-        </Row>
+        </TileRow>
         <Text variant="caption" color="secondaryText">
           {t('vial.strengthHint')}
         </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DAYS_PER_WEEK, getRangeEndingOn, listDates } from '@/core/localDate';
-import { Column, Row } from '@/design/layout';
+import { Row } from '@/design/layout';
 import { StatTile } from '@/design/StatTile';
 import { createThemedStyles } from '@/design/theme';
 import { spacing } from '@/design/tokens';
@@ -27,35 +27,32 @@ export function WaterTile(): ReactElement {
   const { openSheet } = useSheet();
   const range = getRangeEndingOn(today, DAYS_PER_WEEK);
   return (
-    <Column fills>
-      <QueryContent query={useDailyWaterQuery(range)} skeletonHeight={107}>
-        {(days) => {
-          const getMl = (date: string): number =>
-            days.find((day) => day.localDate === date)?.ml ?? 0;
-          const scaleMl = Math.max(MIN_SCALE_ML, ...days.map(({ ml }) => ml));
-          return (
-            <StatTile
-              label={t('common.water')}
-              value={formatVolume(getMl(today))}
-              onPress={() => openSheet(<WaterSheet />)}
-            >
-              <Row aria-hidden gap="xs" align="flex-end" style={styles.chart}>
-                {listDates(range).map((date) => (
-                  <View
-                    key={date}
-                    style={[
-                      styles.bar,
-                      date === today && styles.todayBar,
-                      { height: Math.max(MIN_BAR_HEIGHT, (CHART_HEIGHT * getMl(date)) / scaleMl) },
-                    ]}
-                  />
-                ))}
-              </Row>
-            </StatTile>
-          );
-        }}
-      </QueryContent>
-    </Column>
+    <QueryContent query={useDailyWaterQuery(range)} skeletonHeight={107}>
+      {(days) => {
+        const getMl = (date: string): number => days.find((day) => day.localDate === date)?.ml ?? 0;
+        const scaleMl = Math.max(MIN_SCALE_ML, ...days.map(({ ml }) => ml));
+        return (
+          <StatTile
+            label={t('common.water')}
+            value={formatVolume(getMl(today))}
+            onPress={() => openSheet(<WaterSheet />)}
+          >
+            <Row aria-hidden gap="xs" align="flex-end" style={styles.chart}>
+              {listDates(range).map((date) => (
+                <View
+                  key={date}
+                  style={[
+                    styles.bar,
+                    date === today && styles.todayBar,
+                    { height: Math.max(MIN_BAR_HEIGHT, (CHART_HEIGHT * getMl(date)) / scaleMl) },
+                  ]}
+                />
+              ))}
+            </Row>
+          </StatTile>
+        );
+      }}
+    </QueryContent>
   );
 }
 

@@ -2,27 +2,22 @@ import Flag from 'lucide-react-native/icons/flag';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { ListCard } from '@/design/Card';
-import { Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
 import { Notice } from '@/design/Notice';
 import { StatTile } from '@/design/StatTile';
+import { TileRow } from '@/design/TileRow';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import type { WeightSummary } from './loadWeightSummary';
 import { MISSING_FIGURE } from './WeightTrendTile';
-
-/** On a narrow screen or with large text, the tiles wrap instead of their figures. */
-const MIN_TILE_WIDTH = 100;
 
 /** The plateau banner, the key figures and the goal's projection. */
 export function WeightProgress({ summary }: { summary: WeightSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatNumber, formatWeight, formatWeightChange } = useFormatters();
   const { profile, trendKg, rate, plateau, projection } = summary;
-  const { fontScale } = useWindowDimensions();
   const tiles = [
     {
       label: t('weight.perWeek'),
@@ -40,17 +35,11 @@ export function WeightProgress({ summary }: { summary: WeightSummary }): ReactEl
           message={t('weight.plateau.message', { weight: formatWeight(plateau.trendKg) })}
         />
       )}
-      <Row align="stretch" wraps>
+      <TileRow minTileWidth={100}>
         {tiles.map((tile) => (
-          <Row
-            key={tile.label}
-            align="stretch"
-            style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}
-          >
-            <StatTile {...tile} />
-          </Row>
+          <StatTile key={tile.label} {...tile} />
         ))}
-      </Row>
+      </TileRow>
       <ListCard>
         <ListRow
           icon={Flag}

@@ -1,8 +1,8 @@
 import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
 
-import type { KeyValueStorage } from '../storage/storage';
 import type { LayoutDirection } from './layoutDirection';
+import type { KeyValueStorage } from '../storage/storage';
 
 /** Holds the direction of the last reload until that direction is in effect. */
 const PENDING_DIRECTION_KEY = 'pendingLayoutDirection';
