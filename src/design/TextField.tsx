@@ -1,6 +1,6 @@
 import {
   createContext,
-  useContext,
+  use,
   useState,
   type ComponentType,
   type ReactElement,
@@ -21,7 +21,7 @@ const INPUT_HEIGHT = 48;
 export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 
 /** A sheet provides the input component that lifts it above the keyboard. */
-export const InputComponentContext = createContext<InputComponent>(TextInput);
+export const InputComponentContext = createContext<{ Input: InputComponent }>({ Input: TextInput });
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -59,7 +59,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const Input = useContext(InputComponentContext);
+  const { Input } = use(InputComponentContext);
   const styles = useStyles();
   const { colors, mode } = useTheme();
   // Unlike text, an input is not realigned in a right-to-left layout.

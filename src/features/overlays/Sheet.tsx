@@ -113,7 +113,7 @@ export function Sheet({
                 },
               ]}
             >
-              <InputComponentContext value={BottomSheetTextInput as InputComponent}>
+              <InputComponentContext value={{ Input: BottomSheetTextInput as InputComponent }}>
                 {children}
               </InputComponentContext>
             </View>
