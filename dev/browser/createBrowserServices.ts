@@ -27,6 +27,8 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { createFakeSharing } from '../fakes/createFakeSharing';
 import { loadSampleLog } from '../samples/loadSampleLog';
 
+const CANVAS_KIT_DELAY_MS = 500;
+
 async function applySetup(services: DevServices, setup: PreviewSetup): Promise<void> {
   const { database, clock, keyValueStorage } = services;
   if (setup.fontScale) emulateFontScale(setup.fontScale);
@@ -67,6 +69,8 @@ export async function createBrowserServices(): Promise<DevServices> {
     services.appState.setStatus(document.hidden ? 'background' : 'active'),
   );
   window.andante = services;
+  // A phone has Skia linked in. The preview loads it once Today has had time to render.
+  setTimeout(loadCanvasKit, CANVAS_KIT_DELAY_MS);
 
   await restoreDevSettings(services);
   if (setup) await applySetup(services, setup);

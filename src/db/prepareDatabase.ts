@@ -15,6 +15,9 @@ export async function prepareDatabase(
   await database.run(sql`PRAGMA journal_mode = WAL`);
   // Overwrites deleted rows, so that they cannot be recovered from the file.
   await database.run(sql`PRAGMA secure_delete = ON`);
+  // A restore touches each index page many times. The default cache of 2 MB would spill them to disk.
+  await database.run(sql`PRAGMA cache_size = -32000`);
+  await database.run(sql`PRAGMA temp_store = MEMORY`);
   const [[appliedCount]] = await database.values<[number]>(sql`PRAGMA user_version`);
   if (appliedCount > migrationScripts.length) {
     throw new Error(
