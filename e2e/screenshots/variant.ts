@@ -18,6 +18,8 @@ export const OUTPUT_DIRECTORY = [
 export async function applyLanguage(page: Page): Promise<void> {
   if (!language) return;
   await page.evaluate((languageTag) => {
+    // A failed startup has no services.
+    if (!window.andante) return;
     const { appState, locale } = window.andante;
     const status = appState.getStatus();
     locale.updatePhoneLocale({ languageTags: [languageTag], uses24HourClock: null });

@@ -6,9 +6,9 @@ import type { Tone } from './colors';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
 import { Text, type TextColor } from './Text';
+import { useIsLargeText } from './textSpace';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
-import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps {
   title: string;

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
+import { useIsLargeText } from './textSpace';
 import { createThemedStyles } from './theme';
 import { radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -32,6 +33,7 @@ export function OptionList<Value extends string>({
   onChange,
 }: OptionListProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Column role="radiogroup" aria-label={label} gap="sm">
       {options.map((option) => {
@@ -44,7 +46,7 @@ export function OptionList<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.option, isSelected && styles.selected]}
           >
-            {option.icon && <IconTile icon={option.icon} size={40} />}
+            {option.icon && !isLargeText && <IconTile icon={option.icon} size={40} />}
             <Column gap="none" fills>
               <Text weight="bold">{option.title}</Text>
               {!!option.description && (

@@ -9,6 +9,7 @@ import { Tully } from '@/design/coach/Tully';
 import { FadeIn } from '@/design/FadeIn';
 import { Column } from '@/design/layout';
 import { Text } from '@/design/Text';
+import { useIsNarrow } from '@/design/textSpace';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -24,6 +25,7 @@ export function BadgeCelebration({ badges }: { badges: readonly BadgeStatus[] })
   const styles = useStyles();
   const formatters = useFormatters();
   const insets = useSafeAreaInsets();
+  const hasRoomForTully = !useIsNarrow();
   const featuredBadge = badges[badges.length - 1];
   const heading = t('achievements.newBadges', { count: badges.length });
   const titles = badges
@@ -53,7 +55,7 @@ export function BadgeCelebration({ badges }: { badges: readonly BadgeStatus[] })
             {titles}
           </Text>
         </Column>
-        <Tully mood="celebrating" width={60} />
+        {hasRoomForTully && <Tully mood="celebrating" width={60} />}
       </FadeIn>
     </View>
   );

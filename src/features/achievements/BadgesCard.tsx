@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BadgeKind, BadgeStatus } from '@/core/achievements/badges';
 import { Card } from '@/design/Card';
@@ -8,14 +8,13 @@ import type { Tone } from '@/design/colors';
 import { Column, Row } from '@/design/layout';
 import { ProgressBar } from '@/design/ProgressBar';
 import { Text } from '@/design/Text';
+import { useIsNarrow } from '@/design/textSpace';
 import { spacing } from '@/design/tokens';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { BadgeArtwork } from './artwork/BadgeArtwork';
 import { describeBadgeProgress, getBadgeTitle } from './describeBadge';
 
-/** In points at the default text size. A narrower window shows two badges a line. */
-const MIN_THREE_COLUMN_WIDTH = 350;
 const BADGE_TONES: Record<BadgeKind, Tone> = {
   first_dose: 'dose',
   protein: 'protein',
@@ -26,18 +25,14 @@ const BADGE_TONES: Record<BadgeKind, Tone> = {
 function BadgeTile({ badge }: { badge: BadgeStatus }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { earnedDate, kind, progress, threshold } = badge;
   const title = getBadgeTitle(t, formatters, badge);
   const caption = earnedDate
     ? formatters.formatDate(earnedDate)
     : describeBadgeProgress(t, formatters, badge);
   return (
-    <Column
-      gap="xs"
-      align="center"
-      style={[styles.tile, width / fontScale < MIN_THREE_COLUMN_WIDTH && styles.wideTile]}
-    >
+    <Column gap="xs" align="center" style={[styles.tile, isNarrow && styles.wideTile]}>
       <BadgeArtwork badge={badge} />
       <Column accessible gap="none">
         <Text variant="caption" weight="bold" isCentered>

@@ -6,7 +6,7 @@ import { LOG_NAMES, type LogCounts } from '@/core/backup/backupSchema';
 import { IconTile } from '@/design/Icon';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
-import { useIsLargeText } from '@/design/useIsLargeText';
+import { useIsLargeText } from '@/design/textSpace';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { LOG_APPEARANCE } from './logAppearance';

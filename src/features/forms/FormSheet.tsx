@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/design/Button';
 import { Text } from '@/design/Text';
-import { useIsLargeText } from '@/design/useIsLargeText';
+import { useIsLargeText } from '@/design/textSpace';
 import { Sheet } from '@/features/overlays/Sheet';
 import { useSheet } from '@/features/overlays/useSheet';
 

@@ -8,6 +8,7 @@ import { Card } from '@/design/Card';
 import { IconTile } from '@/design/Icon';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
+import { useIsLargeText } from '@/design/textSpace';
 
 const POINTS = [
   { name: 'tool', icon: NotebookText },
@@ -17,12 +18,13 @@ const POINTS = [
 
 export function DisclaimerPoints(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Column>
       {POINTS.map(({ name, icon }) => (
         <Card key={name}>
           <Row align="flex-start">
-            <IconTile icon={icon} />
+            {!isLargeText && <IconTile icon={icon} />}
             <Column gap="xs" fills>
               <Text variant="heading">{t(`settings.disclaimer.${name}.title`)}</Text>
               <Text color="secondaryText">{t(`settings.disclaimer.${name}.description`)}</Text>

@@ -3,8 +3,8 @@ import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '@/design/textSpace';
 import { createThemedStyles, useTheme } from '@/design/theme';
-import { useIsLargeText } from '@/design/useIsLargeText';
 
 import { DrawerMenu } from './DrawerMenu';
 
