@@ -2,10 +2,11 @@ import fc from 'fast-check';
 
 import { ACTIVITY_LEVELS, PROGRAMS, SEXES } from '@/core/entities';
 import { PRODUCTS } from '@/core/medication/catalog';
-import { switchMedication } from '@/db/repositories/medicationRepository';
 import { updateProfile } from '@/db/repositories/profileRepository';
-import { applyMedicationChoice } from '@/features/medication/applyMedicationChoice';
-import { requireDoseSchedule } from '@/features/medication/loadDoseSchedule';
+import {
+  applyMedicationChoice,
+  undoMedicationChoice,
+} from '@/features/medication/applyMedicationChoice';
 
 import { defineCommand, getAppDate, type AppUnderTest } from './logCommand';
 import {
@@ -54,10 +55,9 @@ export const chooseMedicationCommand = defineCommand(
   }),
   async (model, app, { product, intervalDays, doseMg }) => {
     const previousLog = model.log;
-    const { medication: previousMedication } = await requireDoseSchedule(app.database);
     const id = app.createId();
     chooseModelMedication(model, { id, brand: product.brand, intervalDays, initialDoseMg: doseMg });
-    await applyMedicationChoice(
+    const previousMedications = await applyMedicationChoice(
       app.database,
       { ...product, intervalDays, doseMg },
       id,
@@ -65,7 +65,7 @@ export const chooseMedicationCommand = defineCommand(
     );
     app.undo = () => {
       model.log = previousLog;
-      return switchMedication(app.database, previousMedication);
+      return undoMedicationChoice(app.database, previousMedications);
     };
   },
 );

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Medication } from '@/core/entities';
 import {
   hasSameIdentity,
   toMedicationChoice,
   type MedicationChoice,
 } from '@/core/medication/medicationChoice';
-import { switchMedication } from '@/db/repositories/medicationRepository';
 import { Notice } from '@/design/Notice';
 import { useUndoableWrite } from '@/features/data/useUndoableWrite';
 import { FormSheet } from '@/features/forms/FormSheet';
@@ -16,7 +16,7 @@ import { LoadedSheet } from '@/features/overlays/LoadedSheet';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useServices } from '@/services/useServices';
 
-import { applyMedicationChoice } from './applyMedicationChoice';
+import { applyMedicationChoice, undoMedicationChoice } from './applyMedicationChoice';
 import { requireDoseSchedule, type DoseSchedule } from './loadDoseSchedule';
 import { MedicationFields } from './MedicationFields';
 import { toMedicationIdentity, useMedicationForm } from './medicationForm';
@@ -33,9 +33,12 @@ function MedicationFormSheet({ medication, lastDose }: DoseSchedule): ReactEleme
   const isSwitch = !hasSameIdentity(identity, medication);
 
   function saveChoice(choice: MedicationChoice): Promise<boolean> {
+    let previousMedications: Medication[] = [];
     return runUndoableWrite({
-      write: (database, today) => applyMedicationChoice(database, choice, createId(), today),
-      undo: (database) => switchMedication(database, medication),
+      async write(database, today) {
+        previousMedications = await applyMedicationChoice(database, choice, createId(), today);
+      },
+      undo: (database) => undoMedicationChoice(database, previousMedications),
       message: isSwitch
         ? t('medication.switched', { name: getMedicationName(choice) })
         : t('common.changesSaved'),

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { listMedications } from '@/db/repositories/medicationRepository';
 import { doses } from '@/db/schema';
 import { buildArchive, buildBackup } from '@dev/testing/backupBuilders';
 import { buildDose, TEST_NOW } from '@dev/testing/builders';
 import type { TestServices } from '@dev/testing/createTestServices';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
 
 async function deleteOnlyDose(): Promise<TestServices> {
   const services = await renderApp({
@@ -47,4 +48,15 @@ test('"delete all data" withdraws the Undo before it has finished', async () => 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   await pressButton('Delete everything');
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('after a medication switch, Undo reverts the switch and not the change before it', async () => {
+  const { database } = await deleteOnlyDose();
+  await pressButton(/^Medication/);
+  await pressRadio('Mounjaro');
+  await pressRadio(/^10\smg/);
+  await pressButton('Switch medication');
+  await pressButton('Undo');
+  expect(await listMedications(database)).toMatchObject([{ brand: 'Zepbound', isCurrent: true }]);
+  expect(await database.$count(doses)).toBe(0);
 });

@@ -1,3 +1,4 @@
+import type { Medication } from '@/core/entities';
 import { toMedicationChoice, type MedicationChoice } from '@/core/medication/medicationChoice';
 import type { Database } from '@/db/database';
 import { saveDose } from '@/db/repositories/doseRepository';
@@ -5,12 +6,12 @@ import { listMedications, saveMedication } from '@/db/repositories/medicationRep
 import { openNodeDatabase } from '@dev/node/openNodeDatabase';
 import { buildDose, buildMedication, createTestId, TEST_TODAY } from '@dev/testing/builders';
 
-import { applyMedicationChoice } from '../applyMedicationChoice';
+import { applyMedicationChoice, undoMedicationChoice } from '../applyMedicationChoice';
 
 const medication = buildMedication({ brand: 'Clinic blend' });
 let database: Database;
 
-function applyChanges(changes: Partial<MedicationChoice>): Promise<void> {
+function applyChanges(changes: Partial<MedicationChoice>): Promise<Medication[]> {
   const choice = { ...toMedicationChoice(medication), ...changes };
   return applyMedicationChoice(database, choice, createTestId(), TEST_TODAY);
 }
@@ -47,5 +48,12 @@ describe('with a logged dose', () => {
     await applyChanges({ brand: 'Zepbound' });
     await applyChanges({});
     expect(await listMedications(database)).toEqual([medication]);
+  });
+
+  it('Undo restores the interval of a resumed medication', async () => {
+    await applyChanges({ brand: 'Zepbound' });
+    const expectedMedications = await listMedications(database);
+    await undoMedicationChoice(database, await applyChanges({ intervalDays: 14 }));
+    expect(await listMedications(database)).toEqual(expectedMedications);
   });
 });
