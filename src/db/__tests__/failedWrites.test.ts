@@ -1,13 +1,16 @@
 import { sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { openNodeDatabase } from '@dev/node/openNodeDatabase';
 import { buildMeal, buildWater } from '@dev/testing/builders';
 import { seedWriteCases, WRITE_CASES } from '@dev/testing/writeCases';
 
 import type { Database } from '../database';
-import { saveMeals } from '../repositories/mealLogRepository';
+import { saveMeal } from '../repositories/mealRepository';
 import { saveWater } from '../repositories/waterRepository';
 import * as tables from '../schema';
+
+type SaveEntry = (database: Database) => Promise<void>;
 
 function listAllRows(database: Database): Promise<unknown[][]> {
   return Promise.all(Object.values(tables).map((table) => database.select().from(table)));
@@ -42,6 +45,8 @@ test.each(Object.entries(WRITE_CASES))(
 
 describe('when SQLite has no free page', () => {
   const UNLIMITED_PAGE_COUNT = 1_000_000;
+  /** More than fit in the pages that a table already has. */
+  const ENTRY_COUNT = 200;
 
   /** SQLite raises a limit below the current size to that size. */
   async function setMaxPageCount(database: Database, pageCount: number): Promise<void> {
@@ -55,33 +60,43 @@ describe('when SQLite has no free page', () => {
     return database;
   }
 
-  function saveManyMeals(database: Database): Promise<void> {
-    return saveMeals(
-      database,
-      Array.from({ length: 200 }, () => buildMeal()),
-    );
+  async function saveManyEntries(database: Database, saveEntry: SaveEntry): Promise<void> {
+    await database.transaction(async (transaction) => {
+      for (let count = 0; count < ENTRY_COUNT; count++) await saveEntry(transaction);
+    });
   }
 
-  test('a transaction that SQLite rolls back by itself leaves every row as it was', async () => {
-    const database = await openFullDatabase();
-    const initialRows = await listAllRows(database);
-    await expect(saveManyMeals(database)).rejects.toThrow();
-    expect(await listAllRows(database)).toEqual(initialRows);
-  });
+  // SQLite aborts only the statement if it has a statement journal, as one with a foreign key does.
+  describe.each<[string, SaveEntry, SQLiteTable]>([
+    ['aborts one statement', (database) => saveMeal(database, buildMeal()), tables.meals],
+    [
+      'rolls the transaction back by itself',
+      (database) => saveWater(database, buildWater()),
+      tables.water,
+    ],
+  ])('and %s', (_, saveEntry, table) => {
+    test('every row stays as it was', async () => {
+      const database = await openFullDatabase();
+      const initialRows = await listAllRows(database);
+      await expect(saveManyEntries(database, saveEntry)).rejects.toThrow();
+      expect(await listAllRows(database)).toEqual(initialRows);
+    });
 
-  test('the next transaction succeeds once there is space', async () => {
-    const database = await openFullDatabase();
-    await expect(saveManyMeals(database)).rejects.toThrow();
-    await setMaxPageCount(database, UNLIMITED_PAGE_COUNT);
-    await saveManyMeals(database);
-    expect(await database.$count(tables.meals)).toBe(201);
+    test('the next transaction succeeds once there is space', async () => {
+      const database = await openFullDatabase();
+      const initialCount = await database.$count(table);
+      await expect(saveManyEntries(database, saveEntry)).rejects.toThrow();
+      await setMaxPageCount(database, UNLIMITED_PAGE_COUNT);
+      await saveManyEntries(database, saveEntry);
+      expect(await database.$count(table)).toBe(initialCount + ENTRY_COUNT);
+    });
   });
 
   test('exactly the saves that reported success are stored', async () => {
     const database = await openFullDatabase();
     const initialCount = await database.$count(tables.water);
     const results = await Promise.allSettled(
-      Array.from({ length: 200 }, () => saveWater(database, buildWater())),
+      Array.from({ length: ENTRY_COUNT }, () => saveWater(database, buildWater())),
     );
     const savedCount = results.filter(({ status }) => status === 'fulfilled').length;
     expect(savedCount).toBeLessThan(results.length);
