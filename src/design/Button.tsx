@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import type { Tone } from './colors';
 import { Icon, type IconComponent } from './Icon';
 import { Text, type TextColor } from './Text';
+import { useIsLargeText } from './textSpace';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -35,6 +36,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const backgroundColor = { solid: colors[tone], tinted: colors.tints[tone], plain: 'transparent' }[
     variant
   ];
@@ -54,7 +56,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon icon={icon} color={color} size={18} />}
+      {icon && !isBusy && !isLargeText && <Icon icon={icon} color={color} size={18} />}
       <Text weight="bold" color={color} onTint={variant === 'tinted' ? tone : undefined} isCentered>
         {label}
       </Text>

@@ -6,13 +6,13 @@ import type { Tone } from './colors';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
 import { Text, type TextColor } from './Text';
-import { useIsLargeText } from './textSpace';
+import { useIsLargeText, useIsNarrow } from './textSpace';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
 
 export interface ListRowProps {
   title: string;
-  /** Follows `title`, on the next line if it does not fit. */
+  /** Shown after `value`, or after `title` where the row is narrow. */
   tag?: ReactNode;
   subtitle?: string;
   /** The user's own text, cut to two lines. */
@@ -44,6 +44,7 @@ export function ListRow({
   hasChevron,
   onPress,
 }: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const valueText = !!value && (
     <Text
@@ -59,9 +60,9 @@ export function ListRow({
     <>
       {icon && !isLargeText && <IconTile icon={icon} tone={tone} size={38} />}
       <Column gap="none" fills>
-        <Row gap="none" wraps style={styles.titleRow}>
+        <Row gap="xs" wraps>
           <Text weight="semibold">{title}</Text>
-          {tag}
+          {isNarrow && tag}
         </Row>
         {isLargeText && valueText}
         {!!subtitle && (
@@ -76,6 +77,7 @@ export function ListRow({
         )}
       </Column>
       {!isLargeText && valueText}
+      {!isNarrow && tag}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="secondaryText" size={18} isDirectional />}
     </>
@@ -137,7 +139,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
-  titleRow: { columnGap: spacing.sm },
   pressed: { opacity: 0.55 },
   value: { maxWidth: '45%', flexShrink: 0 },
 });

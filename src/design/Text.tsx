@@ -22,7 +22,8 @@ export interface TextProps extends NativeTextProps {
 /** Large type grows less than body text, as in the systems' own type scales. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.3,
-  title: 1.6,
+  title: 1.5,
+  heading: 1.8,
   micro: 1.3,
 };
 

@@ -12,11 +12,13 @@ import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
 import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
+import { useIsLargeText } from './textSpace';
 import { createThemedStyles, useTheme } from './theme';
 import { radius, spacing } from './tokens';
 import { useIsRtl } from './useIsRtl';
 
 const INPUT_HEIGHT = 48;
+const INPUT_MAX_FONT_SCALE = 1.8;
 
 export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 
@@ -64,6 +66,7 @@ export function TextField({
   const { colors, mode } = useTheme();
   // Unlike text, an input is not realigned in a right-to-left layout.
   const alignment = useIsRtl() ? styles.rightAligned : styles.leftAligned;
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs" fills={fills}>
@@ -73,7 +76,7 @@ export function TextField({
         </Text>
       )}
       <Row gap="sm" style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
-        {icon && (
+        {icon && !isLargeText && (
           <View style={inputProps.multiline && styles.firstLineIcon}>
             <Icon icon={icon} color="secondaryText" />
           </View>
@@ -81,6 +84,7 @@ export function TextField({
         <Input
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
+          maxFontSizeMultiplier={INPUT_MAX_FONT_SCALE}
           keyboardAppearance={mode}
           autoComplete="off"
           onFocus={(event) => {

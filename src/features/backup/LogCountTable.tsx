@@ -11,6 +11,9 @@ import { useFormatters } from '@/i18n/useFormatters';
 
 import { LOG_APPEARANCE } from './logAppearance';
 
+/** The columns have a fixed share of the width. */
+const HEADER_MAX_FONT_SCALE = 1.3;
+
 interface LogCountTableProps {
   backupCounts: LogCounts;
   /** Adds a column for comparison. */
@@ -25,10 +28,22 @@ export function LogCountTable({ backupCounts, phoneCounts }: LogCountTableProps)
     <Column role="list" gap="sm">
       {phoneCounts && (
         <Row aria-hidden gap="sm" justify="flex-end" align="flex-end">
-          <Text variant="caption" color="secondaryText" isEndAligned style={styles.count}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            color="secondaryText"
+            isEndAligned
+            style={styles.count}
+          >
             {t('backup.restore.phoneColumn')}
           </Text>
-          <Text variant="caption" weight="bold" isEndAligned style={styles.count}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            weight="bold"
+            isEndAligned
+            style={styles.count}
+          >
             {t('backup.restore.backupColumn')}
           </Text>
         </Row>

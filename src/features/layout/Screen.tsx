@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '@/design/Button';
 import { FadeIn } from '@/design/FadeIn';
 import { Column } from '@/design/layout';
+import { useIsLargeText } from '@/design/textSpace';
 import { createThemedStyles } from '@/design/theme';
 import { FLOATING_BUTTON_CLEARANCE, spacing } from '@/design/tokens';
 
@@ -23,10 +24,12 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
 /** The padding of scrolling content, which keeps it clear of the home bar and a floating button. */
 export function useContentPadding(hasFloatingAction: boolean): ViewStyle {
   const insets = useSafeAreaInsets();
+  // With large text the button's label can take two lines.
+  const buttonClearance = FLOATING_BUTTON_CLEARANCE * (useIsLargeText() ? 1.5 : 1);
   return {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: insets.bottom + (hasFloatingAction ? FLOATING_BUTTON_CLEARANCE : spacing.xl),
+    paddingBottom: insets.bottom + (hasFloatingAction ? buttonClearance : spacing.xl),
   };
 }
 

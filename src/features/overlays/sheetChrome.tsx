@@ -52,7 +52,7 @@ export function SheetHeader(): ReactElement {
     <View style={styles.header}>
       <View style={styles.handle} />
       <Row justify="space-between">
-        <Text ref={titleRef} role="heading" variant="title" numberOfLines={2}>
+        <Text ref={titleRef} role="heading" variant="title">
           {title}
         </Text>
         <IconButton

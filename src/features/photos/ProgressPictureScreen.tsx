@@ -55,7 +55,7 @@ function PictureEditor({
   const lockedPairRow = (
     <ListRow
       title={t('photos.picture.twoPhotos')}
-      trailing={<LockedTag feature="photoCompare" />}
+      tag={<LockedTag feature="photoCompare" />}
       onPress={() => router.push('/pro')}
     />
   );

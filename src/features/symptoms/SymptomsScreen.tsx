@@ -55,7 +55,7 @@ export function SymptomsScreen(): ReactElement {
         title: t(`symptoms.types.${entry.type}`),
         subtitle: formatDayAndTime({ instant: entry.at, localDate: entry.localDate }),
         note: entry.notes,
-        trailing: (
+        tag: (
           <Tag
             label={getSeverityName(t, entry.severity)}
             tone={entry.severity >= 3 ? 'symptom' : 'neutral'}
