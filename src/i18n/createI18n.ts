@@ -6,12 +6,17 @@ import type { ResolvedLocale } from './resolveLocale';
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
 const RIGHT_TO_LEFT_START = /^[\u0590-\u06ff\u200f]/;
+/** The mark of an interpolated quantity would move its sign to the other side of the digits. */
+const MARK_AFTER_SIGN = /([−+])\u200f/g;
 
 /** A line takes its direction from its first letter, which can be that of a Latin brand name. */
 const markRightToLeft: PostProcessorModule = {
   type: 'postProcessor',
   name: 'markRightToLeft',
-  process: (text) => (RIGHT_TO_LEFT_START.test(text) ? text : RIGHT_TO_LEFT_MARK + text),
+  process(text) {
+    const prefix = RIGHT_TO_LEFT_START.test(text) ? '' : RIGHT_TO_LEFT_MARK;
+    return prefix + text.replace(MARK_AFTER_SIGN, '$1');
+  },
 };
 
 /** Returns an initialized instance that holds only the catalog of `language`. */

@@ -30,3 +30,8 @@ test.each([
   const { t } = createTestFormatters({ localeTag });
   expect(t('doses.pair', { first: 'Zepbound', second: '5' })).toBe(expected);
 });
+
+test('in Arabic, a sign stays attached to the digits of a quantity', () => {
+  const { t, formatters } = createTestFormatters({ localeTag: 'ar-MA' });
+  expect(t('units.negative', { value: formatters.formatGrams(30) })).toContain('−30');
+});
