@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18nextPlugin = require('eslint-plugin-i18next');
-const { defineConfig } = require('eslint/config');
 
 const TEST_FILES = ['**/__tests__/**'];
 

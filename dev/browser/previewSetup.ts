@@ -1,5 +1,5 @@
-import type { ProfileChanges } from '@/db/repositories/profileRepository';
 import type { Preferences } from '@/core/preferences';
+import type { ProfileChanges } from '@/db/repositories/profileRepository';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { SampleLogName } from '../samples/loadSampleLog';

@@ -43,6 +43,8 @@ export function inspectImport(filePath: string): unknown[] {
   );
   if (result.status === 'planned') return [describePlan(result.plan)];
   const example =
-    result.status === 'unit_required' ? analysis.unitlessWeight : analysis.dateOrders[0].example?.text;
+    result.status === 'unit_required'
+      ? analysis.unitlessWeight
+      : analysis.dateOrders[0].example?.text;
   return [{ error: result.status, example }];
 }

@@ -1,6 +1,6 @@
+import { createTestId, TEST_NOW } from './builders';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { openNodeDatabase } from '../node/openNodeDatabase';
-import { createTestId, TEST_NOW } from './builders';
 
 export type TestServices = FakeServices & {
   /** While true, each write to the database fails. */

@@ -7,9 +7,9 @@ import { DOUBLE_TAP_INTERVAL_MS } from '@/features/data/useUndoableWrite';
 import { ServicesContext } from '@/services/useServices';
 
 import { applyModes } from '../devSettings';
-import { loadSampleLog, type SampleLogName } from '../samples/loadSampleLog';
 import { buildMedication, buildProfile, TEST_NOW } from './builders';
 import { createTestServices, type TestServices } from './createTestServices';
+import { loadSampleLog, type SampleLogName } from '../samples/loadSampleLog';
 
 type Name = string | RegExp;
 

@@ -38,7 +38,11 @@ export const scenes: Scene[] = [
   },
   { name: 'data-delete-all', url: '/data', act: (page) => pressButton(page, 'Delete all data') },
   { name: 'data-import', url: '/import' },
-  { name: 'data-import-refused', url: '/import', act: (page) => pickImportFile(page, 'Date,Steps') },
+  {
+    name: 'data-import-refused',
+    url: '/import',
+    act: (page) => pickImportFile(page, 'Date,Steps'),
+  },
   {
     name: 'data-import-questions',
     url: '/import',

@@ -1,8 +1,8 @@
 import { test, type Page } from '@playwright/test';
 
+import { applyLanguage, OUTPUT_DIRECTORY } from './variant';
 import { openApp, pressRadio, waitUntilSettled } from '../support/app';
 import { openPrintedReport, renderPdf } from '../support/reports';
-import { applyLanguage, OUTPUT_DIRECTORY } from './variant';
 
 const visitQuestions = 'Is it time to move up a dose?\nWhat can I do about the nausea on day two?';
 const PAPERS = [

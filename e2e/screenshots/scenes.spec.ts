@@ -1,8 +1,8 @@
 import { test } from '@playwright/test';
 
+import { applyLanguage, FONT_SCALE, OUTPUT_DIRECTORY, VIEWPORT_WIDTH } from './variant';
 import { waitUntilSettled } from '../support/app';
 import { listScenes, openScene } from '../support/scenes';
-import { applyLanguage, FONT_SCALE, OUTPUT_DIRECTORY, VIEWPORT_WIDTH } from './variant';
 
 test.use({ viewport: { width: VIEWPORT_WIDTH, height: 844 } });
 

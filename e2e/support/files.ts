@@ -9,7 +9,10 @@ export async function chooseFile(
   fileName: string,
   content: string | Uint8Array,
 ): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
   const buffer = Buffer.from(content);
   await chooser.setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer });
   await waitUntilSettled(page);
@@ -17,6 +20,9 @@ export async function chooseFile(
 
 /** Presses the button that shares a file, and returns the file's content. */
 export async function downloadFile(page: Page, buttonName: string | RegExp): Promise<Buffer> {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
   return Buffer.concat(await (await download.createReadStream()).toArray());
 }

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import type { PreviewSetup } from '../../dev/browser/previewSetup';
 import { openApp, waitUntilSettled } from './app';
+import type { PreviewSetup } from '../../dev/browser/previewSetup';
 
 /** One screen in one state. */
 export interface Scene {

@@ -16,6 +16,7 @@ export type ObservableDatabase = Database & {
   subscribeToChanges(listener: ChangeListener): () => void;
 };
 
+const ROLLBACK_PATTERN = /^rollback/i;
 const WRITE_STATEMENT_PATTERN = /^\s*(?:insert(?: or \w+)? into|update|delete from) "?(\w+)/i;
 
 function createDrizzle(executeSql: ExecuteSql): SqliteRemoteDatabase {
@@ -35,6 +36,8 @@ export function createDatabase(executeSql: ExecuteSql): ObservableDatabase {
   let queueTail: Promise<unknown> = Promise.resolve();
 
   const executeAndRecord: ExecuteSql = (statement, parameters) => {
+    // After a full disk, SQLite has already rolled back. A second failure would hide the first.
+    if (ROLLBACK_PATTERN.test(statement)) return executeSql(statement, parameters).catch(() => []);
     const tableName = WRITE_STATEMENT_PATTERN.exec(statement)?.[1];
     if (tableName) writtenTableNames.add(tableName as TableName);
     return executeSql(statement, parameters);

@@ -6,10 +6,7 @@ import { Text as NativeText } from 'react-native';
 import { Text, type TextProps } from './Text';
 import { useTheme } from './theme';
 
-/**
- * TypeScript cannot instantiate `Trans` for the union of all keys. The cast stays inline: for a
- * module-level alias, a release bundle loads a second copy of react-i18next that has no provider.
- */
+/** TypeScript cannot instantiate `Trans` for the union of all keys. */
 type AnyKeyTrans = ComponentType<Record<string, unknown>>;
 
 interface RichTextProps extends Omit<TextProps, 'children'> {

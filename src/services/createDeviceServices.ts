@@ -21,11 +21,11 @@ import { createDeviceLocale } from './locale/createDeviceLocale';
 import { createDeviceNotifications } from './notifications/createDeviceNotifications';
 import { createDevicePrinting } from './printing/createDevicePrinting';
 import { createDeviceScreenPrivacy } from './screenPrivacy/createDeviceScreenPrivacy';
+import type { Services } from './services';
 import { createDeviceSharing } from './sharing/createDeviceSharing';
 import { createDeviceSecureStorage } from './storage/createDeviceSecureStorage';
 import { createDeviceViewCapture } from './viewCapture/createDeviceViewCapture';
 import { createDeviceWidget } from './widget/createDeviceWidget';
-import type { Services } from './services';
 
 export async function createDeviceServices(): Promise<Services> {
   return {

@@ -133,7 +133,8 @@ export function parseTable(rawText: string): ParseImportResult {
 
       // A stray quote merges the rows after it into one cell.
       if (errors.length > 0) refusal = { status: 'invalid_quotes', rowNumber };
-      if (Math.max(++dataRowCount, entries.length) > MAX_IMPORT_ENTRY_COUNT) refusal = { status: 'too_large' };
+      if (Math.max(++dataRowCount, entries.length) > MAX_IMPORT_ENTRY_COUNT)
+        refusal = { status: 'too_large' };
       if (refusal) parser.abort();
     },
   });

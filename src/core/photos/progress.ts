@@ -15,6 +15,7 @@ export function measureProgress(first: ProgressPoint, second: ProgressPoint): Pr
   const [start, end] = first.date <= second.date ? [first, second] : [second, first];
   return {
     dayCount: Math.abs(countDaysBetween(start.localDate, end.localDate)),
-    changeKg: start.weightKg === null || end.weightKg === null ? null : end.weightKg - start.weightKg,
+    changeKg:
+      start.weightKg === null || end.weightKg === null ? null : end.weightKg - start.weightKg,
   };
 }

@@ -7,11 +7,7 @@ import { photos } from '../schema';
 
 /** Newest first. */
 export function listPhotos(database: Database): Promise<Photo[]> {
-  return database
-    .select()
-    .from(photos)
-    .orderBy(desc(photos.localDate), desc(photos.date))
-    .all();
+  return database.select().from(photos).orderBy(desc(photos.localDate), desc(photos.date)).all();
 }
 
 /** Inserts `photo`, or replaces the record that has its id. */

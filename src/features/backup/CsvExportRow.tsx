@@ -28,7 +28,9 @@ export function CsvExportRow({ logName }: { logName: CsvLogName }): ReactElement
       title={t(labelKey)}
       icon={icon}
       tone={tone}
-      trailing={task.isRunning ? <BusyIndicator /> : <Icon icon={Share} color="secondaryText" size={18} />}
+      trailing={
+        task.isRunning ? <BusyIndicator /> : <Icon icon={Share} color="secondaryText" size={18} />
+      }
       onPress={() => task.start()}
     />
   );

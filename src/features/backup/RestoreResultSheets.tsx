@@ -36,7 +36,10 @@ interface RestoreFailureSheetProps {
   defaultReason: 'unreadable' | 'write_failed';
 }
 
-export function RestoreFailureSheet({ error, defaultReason }: RestoreFailureSheetProps): ReactElement {
+export function RestoreFailureSheet({
+  error,
+  defaultReason,
+}: RestoreFailureSheetProps): ReactElement {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
   const reason = error instanceof BackupError ? error.reason : defaultReason;

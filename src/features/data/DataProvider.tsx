@@ -1,4 +1,3 @@
-import { logError } from '@/services/logError';
 import {
   QueryCache,
   QueryClient,
@@ -8,6 +7,7 @@ import {
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { TableName } from '@/db/database';
+import { logError } from '@/services/logError';
 import { useServices } from '@/services/useServices';
 
 declare module '@tanstack/react-query' {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import type { Timestamp } from '@/core/localDate';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/core/limits';
+import type { Timestamp } from '@/core/localDate';
 import type { NumberRange } from '@/core/numbers';
 import { parseNumber, type ParseNumberOptions } from '@/core/parseNumber';
 import { useFormatters } from '@/i18n/useFormatters';

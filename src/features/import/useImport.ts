@@ -1,7 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { countPlannedEntries, type ImportPlan, type PlannedEntries } from '@/core/import/importPlan';
+import {
+  countPlannedEntries,
+  type ImportPlan,
+  type PlannedEntries,
+} from '@/core/import/importPlan';
 import { planImport, type ImportAnswers } from '@/core/import/planImport';
 import type { Database } from '@/db/database';
 import {

@@ -21,7 +21,10 @@ async function loadLogProgress(database: Database, today: LocalDate): Promise<Pr
   const firstEntry = await getFirstWeight(database);
   const summary = await loadWeightSummary(database, today);
   if (!firstEntry || !summary) return NO_PROGRESS;
-  const progress = measureProgress(firstEntry, { ...summary.latestEntry, weightKg: summary.trendKg });
+  const progress = measureProgress(firstEntry, {
+    ...summary.latestEntry,
+    weightKg: summary.trendKg,
+  });
   return progress.dayCount === 0 ? NO_PROGRESS : progress;
 }
 

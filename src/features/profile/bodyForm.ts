@@ -3,8 +3,8 @@ import * as z from 'zod';
 
 import { SEXES, type Profile, type Sex } from '@/core/entities';
 import { LIMITS } from '@/core/limits';
-import { getBirthYearRange } from '@/core/profile/targets';
 import { parseNumber } from '@/core/parseNumber';
+import { getBirthYearRange } from '@/core/profile/targets';
 import { convertCmToFeetAndInches, convertFeetAndInchesToCm } from '@/core/units';
 import { useFieldSchemas } from '@/features/forms/useFieldSchemas';
 import type { Formatters } from '@/i18n/formatters';

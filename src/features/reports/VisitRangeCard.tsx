@@ -20,7 +20,12 @@ interface VisitRangeCardProps {
   onChange(choice: RangeChoice): void;
 }
 
-export function VisitRangeCard({ choice, range, error, onChange }: VisitRangeCardProps): ReactElement {
+export function VisitRangeCard({
+  choice,
+  range,
+  error,
+  onChange,
+}: VisitRangeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
 
@@ -41,7 +46,11 @@ export function VisitRangeCard({ choice, range, error, onChange }: VisitRangeCar
     <Card>
       <ChipGroup
         label={t('reports.visit.period')}
-        options={CHART_SPANS.map((value) => ({ value, label: t(`weight.chart.spans.${value}`), accessibilityLabel: t(`weight.chart.spanNames.${value}`) }))}
+        options={CHART_SPANS.map((value) => ({
+          value,
+          label: t(`weight.chart.spans.${value}`),
+          accessibilityLabel: t(`weight.chart.spanNames.${value}`),
+        }))}
         value={typeof choice === 'string' ? choice : null}
         onChange={onChange}
         fills

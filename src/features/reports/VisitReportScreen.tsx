@@ -31,9 +31,7 @@ function LockedVisitReport(): ReactElement {
   return (
     <Screen
       title={t('reports.visit.title')}
-      footer={
-        <Button label={t('pro.unlock')} icon={Lock} onPress={() => router.push('/pro')} />
-      }
+      footer={<Button label={t('pro.unlock')} icon={Lock} onPress={() => router.push('/pro')} />}
     >
       <Column align="center">
         <ReportArtwork />

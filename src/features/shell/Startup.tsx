@@ -1,8 +1,8 @@
-import { logError } from '@/services/logError';
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { FONT_ASSETS } from '@/design/fonts';
+import { logError } from '@/services/logError';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/useServices';
 

@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getProfile } from '@/db/repositories/profileRepository';
 import { useToday } from '@/features/data/clock';
 import { useDatabaseQuery } from '@/features/data/useDatabaseQuery';
 import { useOnResume } from '@/features/data/useOnResume';
 import { usePreferencesQuery } from '@/features/data/usePreferences';
 import { ProfileContext, useOptionalProfile } from '@/features/profile/useProfile';
-import { getProfile } from '@/db/repositories/profileRepository';
 import { createFormatters } from '@/i18n/formatters';
 import { resolveLocale } from '@/i18n/resolveLocale';
 import { FormattersContext } from '@/i18n/useFormatters';

@@ -1,5 +1,6 @@
-import { logError } from '@/services/logError';
 import { ImpactFeedbackStyle, impactAsync, selectionAsync } from 'expo-haptics';
+
+import { logError } from '@/services/logError';
 
 import type { Haptics } from './haptics';
 
