@@ -11,6 +11,7 @@ import { spacing } from '@/design/tokens';
 import { SheetBackdrop, SheetChromeContext, SheetFooter, SheetHeader } from './sheetChrome';
 import { useBackButton } from './useBackButton';
 import { useConfirmation } from './useConfirmation';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { SheetLifecycleContext, useSheet } from './useSheet';
 
 const ANIMATION = { duration: 260, dampingRatio: 1, overshootClamping: true };
@@ -48,6 +49,7 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const hasOpened = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollProps, contentProps } = useFocusedInputScroll(footer ? footerHeight : 0);
   const isClosing = lifecycle?.isClosing;
   const topInset = insets.top + spacing.md;
 
@@ -58,7 +60,9 @@ export function Sheet({
   function handleIndexChange(index: number): void {
     if (index < 0 || hasOpened.current) return;
     hasOpened.current = true;
-    onOpened?.();
+    // The library ignores a `forceClose` that precedes the sheet's first layout.
+    if (isClosing) sheetRef.current?.forceClose();
+    else onOpened?.();
   }
 
   async function requestClose(): Promise<void> {
@@ -104,8 +108,9 @@ export function Sheet({
           onClose={lifecycle?.onClosed}
           style={styles.sheet}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
             <View
+              {...contentProps}
               style={[
                 styles.content,
                 {
