@@ -1,4 +1,4 @@
-const { name, slug, scheme, version, userInterfaceStyle, web, experiments } =
+const { name, slug, scheme, version, userInterfaceStyle, android, web, experiments } =
   require('../app.json').expo;
 
 module.exports = {
@@ -7,6 +7,8 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
+  // The Health Connect adapter recognizes the app's own records by this name.
+  android: { package: android.package },
   web,
   experiments: { reactCompiler: experiments.reactCompiler },
 };
