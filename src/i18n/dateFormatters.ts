@@ -50,6 +50,12 @@ function isSameYear(first: LocalDate, second: LocalDate): boolean {
   return first.slice(0, 4) === second.slice(0, 4);
 }
 
+/** Hermes on iOS passes the `calendar` option to Foundation, which does not know `gregory`. */
+function addGregorianCalendar(localeTag: string): string {
+  const [baseTag, ...extensions] = localeTag.split('-u-');
+  return [`${baseTag}-u-ca-gregory`, ...extensions].join('-');
+}
+
 export function createDateFormatters(
   t: TFunction,
   { localeTag, uses24HourClock, today }: DateFormatOptions,
@@ -59,7 +65,7 @@ export function createDateFormatters(
   function formatInUtc(date: Date, styleName: string, options: Intl.DateTimeFormatOptions): string {
     const format =
       formatsByStyle.get(styleName) ??
-      new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC', calendar: 'gregory' });
+      new Intl.DateTimeFormat(addGregorianCalendar(localeTag), { ...options, timeZone: 'UTC' });
     formatsByStyle.set(styleName, format);
     return format.format(date);
   }

@@ -53,7 +53,10 @@ export function createQuantityFormatters(
     const cacheKey = JSON.stringify(options);
     const format = formatsByOptions.get(cacheKey) ?? new Intl.NumberFormat(localeTag, options);
     formatsByOptions.set(cacheKey, format);
-    return format.format(value);
+    // Hermes on iOS rounds a half to the even digit, so 22.5 would differ from other platforms.
+    const decimalCount =
+      (options.maximumFractionDigits ?? 0) + (options.style === 'percent' ? 2 : 0);
+    return format.format(Math.sign(value) * roundToDecimals(Math.abs(value), decimalCount));
   }
 
   const weightUnit = t(`units.${units}`);

@@ -52,3 +52,23 @@ test('a date is the same in a time zone west of UTC', () => {
   setTimeZone('America/Los_Angeles');
   expect(createTestFormatters().formatters.formatDate('2027-01-10')).toBe('Jan 10, 2027');
 });
+
+test.each(['th-TH', 'th-TH-u-fw-mon', 'th-TH-u-ca-buddhist'])(
+  'the year is Gregorian in the locale %s',
+  (localeTag) => {
+    const { formatters } = createTestFormatters({ localeTag });
+    expect(formatters.formatDate('2027-01-10')).toContain('2027');
+  },
+);
+
+test('a half is rounded up where Intl rounds it to the even digit', () => {
+  const { formatters } = createTestFormatters();
+  const halfEvenFormat = new Intl.NumberFormat('en-US', {
+    maximumFractionDigits: 0,
+    roundingMode: 'halfEven',
+  });
+  const constructorSpy = jest.spyOn(Intl, 'NumberFormat').mockReturnValue(halfEvenFormat);
+  const text = formatters.formatNumber(22.5);
+  constructorSpy.mockRestore();
+  expect(text).toBe('23');
+});
