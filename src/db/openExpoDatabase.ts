@@ -31,8 +31,17 @@ function createExecutor(connection: SQLiteDatabase): ExecuteSql {
   };
 }
 
+/**
+ * Android mounts the app again in the same runtime when it recreates the activity. A second handle
+ * would share the native connection, which expo-sqlite destroys when it collects the first handle.
+ */
+const databasesByName = new Map<string, ObservableDatabase>();
+
 export async function openExpoDatabase(databaseName: string): Promise<ObservableDatabase> {
-  const database = createDatabase(createExecutor(await openDatabaseAsync(databaseName)));
+  const database =
+    databasesByName.get(databaseName) ??
+    createDatabase(createExecutor(await openDatabaseAsync(databaseName)));
+  databasesByName.set(databaseName, database);
   await prepareDatabase(database, Object.values(migrationBundle.migrations));
   return database;
 }
