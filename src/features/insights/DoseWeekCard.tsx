@@ -60,7 +60,7 @@ export function DoseWeekCard({ days }: { days: DoseWeekDay[] }): ReactElement {
       <CardHeader title={title} subtitle={t('insights.doseWeek.subtitle')} />
       <FigureTable
         columns={[
-          { header: t('insights.doseWeek.sinceDose'), flex: 1.35 },
+          { header: t('insights.doseWeek.sinceDose'), flex: 1.2 },
           { header: t('shell.screens.symptoms'), flex: 1.25 },
           { header: t('symptoms.types.food_noise'), flex: 1.1 },
           { header: t('common.protein'), flex: 0.95 },

@@ -6,6 +6,7 @@ import type { Tone } from '@/design/colors';
 import { Column, Row } from '@/design/layout';
 import { ProgressBar } from '@/design/ProgressBar';
 import { Text } from '@/design/Text';
+import { useIsNarrow } from '@/design/textSpace';
 import { createThemedStyles } from '@/design/theme';
 import { spacing } from '@/design/tokens';
 
@@ -44,6 +45,9 @@ interface FigureTableProps {
 export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  // In a narrow window the titles take their own line, which leaves the width to the figures.
+  const titleStyle = isNarrow ? styles.titleLine : { flex: columns[0].flex };
   const describeRow = ({ title, details = [], cells }: FigureRow): string => {
     const values = cells.map(
       ({ text }, index) => `${columns[index + 1].header}: ${text ?? t('insights.noValue')}`,
@@ -52,7 +56,7 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
   };
   return (
     <View role="table">
-      <Row accessible role="row" gap="sm" align="flex-end" style={styles.headerRow}>
+      <Row accessible role="row" gap="sm" align="flex-end" wraps style={styles.headerRow}>
         {columns.map(({ header, flex }, index) => (
           <Text
             key={header}
@@ -61,7 +65,7 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
             color="secondaryText"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             isEndAligned={index > 0}
-            style={{ flex }}
+            style={index === 0 ? titleStyle : { flex }}
           >
             {header}
           </Text>
@@ -74,9 +78,10 @@ export function FigureTable({ columns, rows }: FigureTableProps): ReactElement {
           role="row"
           aria-label={describeRow(row)}
           gap="sm"
+          wraps
           style={styles.row}
         >
-          <View role="rowheader" style={{ flex: columns[0].flex }}>
+          <View role="rowheader" style={titleStyle}>
             <Text variant="caption" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {row.title}
             </Text>
@@ -118,6 +123,7 @@ function Cell({ text, isBold, bar, flex }: FigureCell & { flex: number }): React
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  titleLine: { width: '100%' },
   headerRow: { paddingBottom: spacing.sm },
   row: { paddingVertical: 10, borderTopWidth: 1, borderColor: colors.border },
   figure: { fontVariant: ['tabular-nums'] },

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from '@/design/FadeIn';
 import { Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
+import { useIsNarrow } from '@/design/textSpace';
 import { createThemedStyles, useTheme } from '@/design/theme';
 import { TileRow } from '@/design/TileRow';
 import { spacing } from '@/design/tokens';
@@ -32,6 +33,7 @@ function TodayHeader(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { today, formatDate } = useFormatters();
   return (
     <View style={styles.header}>
@@ -46,7 +48,12 @@ function TodayHeader(): ReactElement {
         <StreakPill />
       </Row>
       <Column gap="none" style={styles.title}>
-        <Text role="heading" variant="figure" color="onHeader">
+        <Text
+          role="heading"
+          variant="figure"
+          color="onHeader"
+          style={isNarrow && styles.narrowHeading}
+        >
           {t('shell.screens.today')}
         </Text>
         <Text color="onHeader">{formatDate(today, 'full')}</Text>
@@ -96,5 +103,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fade: { position: 'absolute', start: 0, end: 0, top: '100%', height: FADE_HEIGHT },
   toolbar: { paddingStart: 10, paddingEnd: spacing.lg, paddingTop: spacing.sm },
   title: { paddingStart: 20, paddingEnd: TULLY_CLEARANCE, paddingTop: spacing.xs },
+  narrowHeading: { fontSize: 28 },
   cards: { gap: spacing.md },
 }));
