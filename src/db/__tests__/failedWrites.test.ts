@@ -75,6 +75,13 @@ describe('when SQLite has no free page', () => {
       tables.water,
     ],
   ])('and %s', (_, saveEntry, table) => {
+    test('the error names the full disk', async () => {
+      const error = await saveManyEntries(await openFullDatabase(), saveEntry).catch(
+        (reason) => reason,
+      );
+      expect(String(error.cause)).toContain('disk is full');
+    });
+
     test('every row stays as it was', async () => {
       const database = await openFullDatabase();
       const initialRows = await listAllRows(database);
