@@ -14,7 +14,10 @@ export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   );
 }
 
-/** Each placeholder is named after its index in the batch's flattened values. */
+/**
+ * Each placeholder is named after its index in the batch's flattened values. Wrapped in `sql`, it
+ * takes a driver value as it is, which Drizzle fills in several times faster than a mapped one.
+ */
 function prepareInsert(
   transaction: Database,
   table: SQLiteTable,
@@ -23,7 +26,9 @@ function prepareInsert(
 ): InsertBatch {
   let parameterIndex = 0;
   const placeholderRows: SQLiteInsertValue<SQLiteTable>[] = Array.from({ length: rowCount }, () =>
-    Object.fromEntries(fields.map((field) => [field, sql.placeholder(String(parameterIndex++))])),
+    Object.fromEntries(
+      fields.map((field) => [field, sql`${sql.placeholder(String(parameterIndex++))}`]),
+    ),
   );
   const statement = transaction.insert(table).values(placeholderRows).prepare();
   return (values) => statement.run(values);
@@ -39,13 +44,17 @@ export async function insertRows<Table extends SQLiteTable>(
   rows: readonly Table['$inferSelect'][],
   onBatchInserted?: (rowCount: number) => void,
 ): Promise<void> {
-  const fields = Object.keys(getTableColumns(table));
+  const columns = getTableColumns(table);
+  const fields = Object.keys(columns);
   const insertsByRowCount: Record<number, InsertBatch> = {};
   for (const batch of splitIntoBatches(rows)) {
     const values: Record<number, unknown> = {};
     let parameterIndex = 0;
     for (const row of batch) {
-      for (const field of fields) values[parameterIndex++] = row[field];
+      for (const field of fields) {
+        values[parameterIndex++] =
+          row[field] === null ? null : columns[field].mapToDriverValue(row[field]);
+      }
     }
     insertsByRowCount[batch.length] ??= prepareInsert(transaction, table, fields, batch.length);
     await insertsByRowCount[batch.length](values);
