@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, isNull, max, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, max, sql, type SQL } from 'drizzle-orm';
 
 import { foodSchema, type Food } from '@/core/entities';
 
@@ -61,13 +61,18 @@ export async function saveFood(database: Database, food: Food): Promise<void> {
 
 /** Derives `useCount` and `lastUsedAt`. Call it in the transaction of each write to `meals`. */
 export async function updateFoodUsage(transaction: Database, id: string): Promise<void> {
-  const [{ useCount, lastUsedAt }] = await transaction
-    .select({ useCount: count(), lastUsedAt: max(meals.date) })
+  // Alone in its query, `max` reads one index entry. Beside `count`, it compares all of them.
+  const isOwnMeal = eq(meals.foodId, id);
+  const lastMealDate = transaction
+    .select({ date: max(meals.date) })
     .from(meals)
-    .where(eq(meals.foodId, id));
+    .where(isOwnMeal);
   await transaction
     .update(foods)
-    .set({ useCount, lastUsedAt: lastUsedAt ?? undefined })
+    .set({
+      useCount: transaction.$count(meals, isOwnMeal),
+      lastUsedAt: sql`coalesce(${lastMealDate}, ${foods.lastUsedAt})`,
+    })
     .where(eq(foods.id, id));
 }
 
