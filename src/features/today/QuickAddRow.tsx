@@ -6,6 +6,7 @@ import { Icon } from '@/design/Icon';
 import { Row } from '@/design/layout';
 import { METRIC_ICONS } from '@/design/metricIcons';
 import { Text } from '@/design/Text';
+import { useIsLargeText } from '@/design/textSpace';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
@@ -25,6 +26,7 @@ export function QuickAddRow(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isLargeText = useIsLargeText();
   const { units, formatVolume } = useFormatters();
   const { openSheet } = useSheet();
   const addWater = useAddWater();
@@ -72,7 +74,12 @@ export function QuickAddRow(): ReactElement {
   return (
     <Row gap="xs" align="flex-start" justify="center" wraps style={styles.row}>
       {actions.map(({ label, name, icon, tone, onPress }) => (
-        <Touchable key={tone} aria-label={name} onPress={onPress} style={styles.action}>
+        <Touchable
+          key={tone}
+          aria-label={name}
+          onPress={onPress}
+          style={[styles.action, isLargeText && styles.wideAction]}
+        >
           <View style={[styles.tile, isNarrow && styles.narrowTile]}>
             <Icon icon={icon} color={tone} size={24} />
           </View>
@@ -90,6 +97,7 @@ const useStyles = createThemedStyles(({ raisedSurface }) => ({
   narrowTile: { width: 48, height: 48 },
   narrowLabel: { fontSize: 11 },
   action: { flexGrow: 1, minWidth: '17%', alignItems: 'center', gap: spacing.xs },
+  wideAction: { minWidth: '30%' },
   tile: {
     ...raisedSurface,
     width: 54,
