@@ -15,7 +15,7 @@ import { Tag } from '@/design/Tag';
 import { Text } from '@/design/Text';
 import { QueryContent } from '@/features/layout/QueryContent';
 import type { DoseSchedule } from '@/features/medication/loadDoseSchedule';
-import { useMedicationName } from '@/features/medication/useMedicationName';
+import { useMedicationSummary } from '@/features/medication/useMedicationName';
 import { useDoseScheduleQuery } from '@/features/medication/useMedications';
 import { useSheet } from '@/features/overlays/useSheet';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -78,8 +78,8 @@ function useStatusTitle(status: DoseStatus, isPill: boolean): string {
 
 function ScheduleCard({ medication, lastDose }: DoseSchedule): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDose, today } = useFormatters();
-  const getMedicationName = useMedicationName();
+  const { formatDate, today } = useFormatters();
+  const summarizeMedication = useMedicationSummary();
   const status = getDoseStatus(lastDose, medication, today);
   const title = useStatusTitle(status, medication.form === 'pill');
   const icon = status.kind === 'takenToday' ? Check : METRIC_ICONS[medication.form];
@@ -94,10 +94,7 @@ function ScheduleCard({ medication, lastDose }: DoseSchedule): ReactElement {
               {title}
             </Text>
             <Text variant="caption" color="secondaryText">
-              {t('doses.pair', {
-                first: getMedicationName(medication),
-                second: formatDose(medication.currentDoseMg),
-              })}
+              {summarizeMedication(medication)}
             </Text>
           </Column>
         </Row>

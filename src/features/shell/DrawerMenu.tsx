@@ -11,9 +11,8 @@ import { Column, Divider, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/design/tokens';
-import { useMedicationName } from '@/features/medication/useMedicationName';
+import { useMedicationSummary } from '@/features/medication/useMedicationName';
 import { useCurrentMedicationQuery } from '@/features/medication/useMedications';
-import { useFormatters } from '@/i18n/useFormatters';
 
 import { DRAWER_GROUPS } from './drawerEntries';
 
@@ -26,8 +25,7 @@ function DrawerHeader(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { formatDose } = useFormatters();
-  const getMedicationName = useMedicationName();
+  const summarizeMedication = useMedicationSummary();
   const { data: medication } = useCurrentMedicationQuery();
   return (
     <Row style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>
@@ -39,10 +37,7 @@ function DrawerHeader(): ReactElement {
         </Text>
         {medication && (
           <Text variant="caption" color="onHeader" numberOfLines={2}>
-            {t('doses.pair', {
-              first: getMedicationName(medication),
-              second: formatDose(medication.currentDoseMg),
-            })}
+            {summarizeMedication(medication)}
           </Text>
         )}
       </Column>

@@ -20,12 +20,12 @@ import { WeightSheet } from '@/features/weight/WeightSheet';
 import { useFormatters } from '@/i18n/useFormatters';
 
 /** Below this width, five labels fit on one line only in smaller type. */
-const MIN_REGULAR_WIDTH = 360;
+const MIN_FULL_SIZE_LABEL_WIDTH = 360;
 
 export function QuickAddRow(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_LABEL_WIDTH;
   const isLargeText = useIsLargeText();
   const { units, formatVolume } = useFormatters();
   const { openSheet } = useSheet();
